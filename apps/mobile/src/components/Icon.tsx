@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { iconPaths, type IconName } from './icon-paths';
+
+export type { IconName };
+
+interface IconProps {
+  name: IconName;
+  color: string;
+  size?: number;
+}
+
+/** Decoration only: the control or text beside an icon carries its meaning for screen readers. */
+export function Icon({ name, color, size = 22 }: IconProps): ReactElement {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Path
+        d={iconPaths[name].join('')}
+        fill="none"
+        stroke={color}
+        strokeWidth={size < 18 ? 2 : 1.75}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
