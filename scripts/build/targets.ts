@@ -1,0 +1,60 @@
+import { build, type Plugin } from 'esbuild';
+import { fromRoot } from '../support/paths';
+import { runQuietly } from '../support/run';
+
+export interface Target {
+  name: string;
+  /** The workspace that is built. A change in it, outside its tests, makes the output stale. */
+  workspace: string;
+  /** Relative to the workspace. */
+  output: string;
+  build: (outputFolder: string) => Promise<unknown>;
+}
+
+const SERVER_ENTRY_POINTS = ['./src/main.ts'];
+
+/** Workspace packages are TypeScript, so they are bundled; the rest load from node_modules. */
+const externalNpmPackages: Plugin = {
+  name: 'external-npm-packages',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^[@\w]/ }, ({ path }) =>
+      path.startsWith('@live-chat/') ? null : { external: true },
+    );
+  },
+};
+
+const server: Target = {
+  name: 'server',
+  workspace: 'apps/server',
+  output: 'dist',
+  build: (outdir) =>
+    build({
+      absWorkingDir: fromRoot('apps/server'),
+      entryPoints: SERVER_ENTRY_POINTS,
+      outdir,
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      sourcemap: true,
+      logLevel: 'silent',
+      plugins: [externalNpmPackages],
+    }),
+};
+
+const bubble: Target = {
+  name: 'bubble',
+  workspace: 'apps/bubble',
+  output: 'dist',
+  build: (folder) => runQuietly`npm run build --workspace @live-chat/bubble -- ${folder}`,
+};
+
+const website: Target = {
+  name: 'website',
+  workspace: 'apps/mobile',
+  output: 'dist/web',
+  build: (folder) =>
+    runQuietly({ cwd: fromRoot('apps/mobile') })`expo export --platform web --output-dir ${folder}`,
+};
+
+export const TARGETS: readonly Target[] = [server, bubble, website];
