@@ -1,0 +1,6 @@
+/** A call got no answer from the API: no network, a timeout, or some other server's page. */
+export class ServerUnreachable extends Error {
+  constructor() {
+    super('The server did not answer');
+  }
+}

@@ -1,0 +1,4 @@
+export { describeError, describeErrorCode } from './describe-error';
+export { formatMoney, useDateLocale } from './formats';
+export type { StringKey, Translate } from './translator';
+export { useLocale, useStrings } from './useStrings';

@@ -1,0 +1,38 @@
+import type { Locale } from '@live-chat/protocol';
+import { I18n } from 'i18n-js';
+import type { KeyOf } from './define-strings';
+import { attachmentsStrings } from './strings/attachments';
+import { commonStrings } from './strings/common';
+import { composerStrings } from './strings/composer';
+import { conversationStrings } from './strings/conversation';
+import { errorStrings } from './strings/errors';
+import { inboxStrings } from './strings/inbox';
+
+const features = {
+  attachments: attachmentsStrings,
+  common: commonStrings,
+  composer: composerStrings,
+  conversation: conversationStrings,
+  errors: errorStrings,
+  inbox: inboxStrings,
+};
+
+export type StringKey = KeyOf<{ [Name in keyof typeof features]: (typeof features)[Name]['en'] }>;
+
+/** `values` fill the `%{name}` gaps of a sentence. */
+export type Translate = (key: StringKey, values?: Record<string, string | number>) => string;
+
+const translators: Partial<Record<Locale, Translate>> = {};
+
+export function translatorFor(locale: Locale): Translate {
+  return (translators[locale] ??= createTranslator(locale));
+}
+
+function createTranslator(locale: Locale): Translate {
+  const tables = Object.entries(features).map(([name, strings]) => [name, strings[locale]]);
+  const i18n = new I18n({ [locale]: Object.fromEntries(tables) }, { locale });
+  // In one pass, so that a visitor's name or message is never read as a gap or a pattern.
+  i18n.interpolate = (_, sentence, values) =>
+    sentence.replace(/%\{(\w+)\}/g, (gap, name: string) => String(values[name] ?? gap));
+  return (key, values) => i18n.t(key, values);
+}

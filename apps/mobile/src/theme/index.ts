@@ -1,0 +1,1 @@
+export { makeStyles, useTheme, type Theme } from './useTheme';
