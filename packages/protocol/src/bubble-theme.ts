@@ -17,7 +17,7 @@ const bubbleThemeSchema = z.object({
   teamMessage: paintSchema,
   /** These three read on the panel and on the team's messages. */
   mutedText: z.string(),
-  accentText: z.string(),
+  linkText: z.string(),
   errorText: z.string(),
   /** Dividers, fields and cards. */
   border: z.object({ width: z.number(), color: z.string() }),
@@ -60,7 +60,7 @@ function paint(fill: string): Paint {
   return { fill, text: takesWhite ? WHITE : standingOut(INK, fill) };
 }
 
-type StyleValues = Omit<BubbleTheme, 'mutedText' | 'accentText' | 'errorText'>;
+type StyleValues = Omit<BubbleTheme, 'mutedText' | 'linkText' | 'errorText'>;
 
 const STYLES: Record<BubbleStyle, (color: string) => StyleValues> = {
   neo: (color) => ({
@@ -125,7 +125,7 @@ export function bubbleTheme(style: BubbleStyle, color: string): BubbleTheme {
   return {
     ...values,
     mutedText: readable(mix(values.panel.text, values.panel.fill, 36)),
-    accentText: readable(style === 'minimal' ? INK : color),
+    linkText: readable(style === 'minimal' ? INK : color),
     errorText: readable('#c62f21'),
   };
 }

@@ -13,7 +13,7 @@ describe('bubbleTheme', () => {
     const isReadable = fc.property(anyColor, (color) => {
       const theme = bubbleTheme(style, color);
       const { panel, header, accent, visitorMessage, teamMessage } = theme;
-      const looseTexts = [theme.mutedText, theme.accentText, theme.errorText].flatMap((text) => [
+      const looseTexts = [theme.mutedText, theme.linkText, theme.errorText].flatMap((text) => [
         { ...panel, text },
         { ...teamMessage, text },
       ]);
