@@ -1,0 +1,58 @@
+import { defineStrings } from '../define-strings';
+
+export const attachmentsStrings = defineStrings({
+  en: {
+    view: 'View %{name}',
+    download: 'Download %{name}',
+    uploading: 'Uploading %{name}',
+    notLoaded: 'Picture not loaded',
+    notOpened: 'Could not open. Try again',
+    kilobytes: '%{amount} KB',
+    megabytes: '%{amount} MB',
+  },
+  fr: {
+    view: 'Afficher %{name}',
+    download: 'Télécharger %{name}',
+    uploading: 'Envoi de %{name}',
+    notLoaded: 'Image non chargée',
+    notOpened: 'Ouverture impossible. Réessayer',
+    kilobytes: '%{amount} Ko',
+    megabytes: '%{amount} Mo',
+  },
+  es: {
+    view: 'Ver %{name}',
+    download: 'Descargar %{name}',
+    uploading: 'Subiendo %{name}',
+    notLoaded: 'Imagen no cargada',
+    notOpened: 'No se pudo abrir. Reintentar',
+    kilobytes: '%{amount} KB',
+    megabytes: '%{amount} MB',
+  },
+  de: {
+    view: '%{name} ansehen',
+    download: '%{name} herunterladen',
+    uploading: '%{name} wird hochgeladen',
+    notLoaded: 'Bild nicht geladen',
+    notOpened: 'Nicht geöffnet. Erneut versuchen',
+    kilobytes: '%{amount} KB',
+    megabytes: '%{amount} MB',
+  },
+  it: {
+    view: 'Visualizza %{name}',
+    download: 'Scarica %{name}',
+    uploading: 'Caricamento di %{name}',
+    notLoaded: 'Immagine non caricata',
+    notOpened: 'Impossibile aprire. Riprova',
+    kilobytes: '%{amount} KB',
+    megabytes: '%{amount} MB',
+  },
+  pt: {
+    view: 'Ver %{name}',
+    download: 'Transferir %{name}',
+    uploading: 'A enviar %{name}',
+    notLoaded: 'Imagem não carregada',
+    notOpened: 'Não abriu. Tentar de novo',
+    kilobytes: '%{amount} KB',
+    megabytes: '%{amount} MB',
+  },
+});

@@ -1,0 +1,50 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+import { TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { useReplyInputProps, type ReplyInputProps } from './useReplyInputProps';
+
+/** Safari ends a composition before its Enter arrives, and marks that key with this code. */
+const IME_KEY_CODE = 229;
+
+export function ReplyInput({ inputRef, onSend, ...props }: ReplyInputProps): ReactElement {
+  const fit = (): void => {
+    if (inputRef.current instanceof HTMLTextAreaElement) fitToText(inputRef.current);
+  };
+  // After every render: the text, the placeholder and the icons beside it all change the height.
+  useLayoutEffect(fit);
+
+  const sendOnEnter = (event: TextInputKeyPressEvent): void => {
+    if (!isSendKey(event.nativeEvent)) return;
+    event.preventDefault();
+    onSend();
+  };
+
+  return (
+    <TextInput
+      ref={inputRef}
+      numberOfLines={1}
+      enterKeyHint="send"
+      onKeyPress={sendOnEnter}
+      onLayout={fit}
+      {...useReplyInputProps()}
+      {...props}
+    />
+  );
+}
+
+function isSendKey(press: {
+  key: string;
+  shiftKey?: boolean;
+  isComposing?: boolean;
+  keyCode?: number;
+}): boolean {
+  const isForIme = press.isComposing === true || press.keyCode === IME_KEY_CODE;
+  return press.key === 'Enter' && !press.shiftKey && !isForIme;
+}
+
+function fitToText(box: HTMLTextAreaElement): void {
+  const { style, offsetHeight, scrollTop } = box;
+  // The margin holds the box's room while it is measured, or the thread above would scroll.
+  Object.assign(style, { marginTop: `${offsetHeight}px`, height: '0' });
+  Object.assign(style, { height: `${box.scrollHeight}px`, marginTop: '' });
+  box.scrollTop = scrollTop;
+}
