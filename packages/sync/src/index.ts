@@ -1,0 +1,13 @@
+export type { DraftsState } from './drafts';
+export type { LinkState } from './link';
+export type { OutboxEntry, OutboxState, SendFailure } from './outbox';
+export * from './ports';
+export * from './split-links';
+export type { ConversationsState } from './team/conversations';
+export type { FetchedListState } from './team/fetched-list';
+export type { InboxState } from './team/inbox';
+export type { TeamApi } from './team/team-api';
+export * from './team/team-client';
+export type { Thread, ThreadState } from './thread';
+export type { TypingState, Typist } from './typing';
+export * from './visitor/visitor-client';
