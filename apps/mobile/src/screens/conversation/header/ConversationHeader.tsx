@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useTeamClient } from '../../../hooks/useTeamClient';
+import { useStrings } from '../../../i18n';
+import { makeStyles } from '../../../theme';
+import { visitorLabel } from '../../inbox/visitor-label';
+import { useConversation } from '../useConversation';
+import { useIsOffline } from '../useIsOffline';
+import { VisitorSheet } from './VisitorSheet';
+
+interface Props {
+  conversationId: string;
+  onBack?: () => void;
+}
+
+/** The site's name stands beside it, so the host would only use up the line. */
+const pathOf = (url: string): string => url.replace(/^https?:\/\/[^/?#]*\/?/i, '/');
+
+export function ConversationHeader({ conversationId, onBack }: Props): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const about = useConversation(conversationId, ({ visitor, siteId }) => ({
+    siteId,
+    name: visitorLabel(visitor, t),
+    email: visitor.email,
+    page: pathOf(visitor.currentPageUrl),
+    isPresent: visitor.online && !isOffline,
+  }));
+  const siteName = useStore(
+    useTeamClient().sites.store,
+    ({ items }) => items.find(({ id }) => id === about?.siteId)?.name,
+  );
+
+  return (
+    <View style={[styles.bar, { marginTop: top }]}>
+      {onBack && <IconButton icon="back" label={t('common.back')} onPress={() => onBack()} />}
+      {about && (
+        <>
+          <Pressable
+            tabIndex={-1}
+            onPress={() => setSheetOpen(true)}
+            style={({ pressed }) => [
+              styles.about,
+              !onBack && styles.indented,
+              pressed && styles.pressed,
+            ]}
+          >
+            <View style={styles.line}>
+              <Text role="heading" weight="bold" numberOfLines={1} style={styles.name}>
+                {about.name}
+              </Text>
+              {about.isPresent && (
+                <View role="img" aria-label={t('conversation.visitor.online')} style={styles.dot} />
+              )}
+              <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.email}>
+                {about.email}
+              </Text>
+            </View>
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {siteName === undefined ? about.page : `${siteName} · ${about.page}`}
+            </Text>
+          </Pressable>
+          <IconButton
+            icon="more"
+            label={t('conversation.menu')}
+            onPress={() => setSheetOpen(true)}
+          />
+          {isSheetOpen && (
+            <VisitorSheet
+              conversationId={conversationId}
+              siteName={siteName}
+              onClose={() => setSheetOpen(false)}
+            />
+          )}
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  bar: {
+    minHeight: size.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  about: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
+  indented: { marginLeft: space.md },
+  pressed: { opacity: 0.6 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  name: { flexShrink: 1, lineHeight: 22 },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    alignSelf: 'center',
+    backgroundColor: colors.presence,
+  },
+  email: { flex: 1 },
+}));

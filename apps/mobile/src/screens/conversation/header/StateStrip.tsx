@@ -1,0 +1,85 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { InlineError } from '../../../components/InlineError';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../hooks/useNow';
+import { useSignedInUser } from '../../../hooks/useSignedInUser';
+import { useTeamClient } from '../../../hooks/useTeamClient';
+import { useStrings } from '../../../i18n';
+import { makeStyles } from '../../../theme';
+import { useConversation } from '../useConversation';
+import { useIsOffline } from '../useIsOffline';
+import { describeState } from './describe-state';
+import { useStateAction } from './useStateAction';
+
+export function StateStrip({ conversationId }: { conversationId: string }): ReactElement | null {
+  const t = useStrings();
+  const styles = useStyles();
+  const now = useNow();
+  const userId = useSignedInUser().id;
+  const isOffline = useIsOffline();
+  const sites = useStore(useTeamClient().sites.store, ({ items }) => items);
+  const { mutate, reset, isPending, error } = useStateAction(conversationId);
+  const strip = useConversation(conversationId, (conversation) => {
+    const isAgentEnabled = sites.some(
+      (site) => site.id === conversation.siteId && site.agentEnabled,
+    );
+    return {
+      state: conversation.state,
+      sentence: describeState(conversation, { userId, isAgentEnabled, now, t }),
+    };
+  });
+
+  // A refusal speaks of the state that it was given in.
+  useEffect(reset, [reset, strip?.state, isOffline]);
+
+  if (!strip) return null;
+  const isWithPeople = strip.state === 'human';
+  return (
+    <View style={styles.strip}>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="label" weight="regular" tone="secondary">
+            {strip.sentence}
+          </Text>
+          {isOffline && (
+            <Text variant="caption" tone="faint">
+              {t('conversation.needsConnection')}
+            </Text>
+          )}
+        </View>
+        <View style={styles.action}>
+          <Button
+            compact
+            variant={strip.state === 'needs_human' ? 'primary' : 'outline'}
+            label={t(isWithPeople ? 'conversation.returnToAgent' : 'conversation.takeOver')}
+            disabled={isOffline}
+            busy={isPending}
+            onPress={() => mutate(isWithPeople ? 'return-to-agent' : 'take-over')}
+          />
+        </View>
+      </View>
+      {error && (
+        <View style={styles.refusal}>
+          <InlineError error={error} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  strip: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+  action: { maxWidth: '55%' },
+  refusal: { paddingBottom: space.xs },
+}));

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../../theme';
+import { AgentMessage } from '../messages/AgentMessage';
+import { ChangeLine, DayLine, UnreadLine } from '../messages/Lines';
+import { PersonMessage } from '../messages/PersonMessage';
+import { Typists } from '../messages/Typists';
+import type { Row } from './rows';
+
+interface Props {
+  row: Row;
+  conversationId: string;
+  onToggleOriginals: () => void;
+}
+
+export const RowView = memo(function RowView(props: Props) {
+  return (
+    <View testID="thread-row" style={useStyles().column}>
+      {contentOf(props)}
+    </View>
+  );
+});
+
+function contentOf({ row, conversationId, onToggleOriginals }: Props): ReactElement {
+  switch (row.kind) {
+    case 'day':
+      return <DayLine day={row.day} />;
+    case 'unread':
+      return <UnreadLine />;
+    case 'change':
+      return <ChangeLine row={row} />;
+    case 'end':
+      return <Typists conversationId={conversationId} />;
+    case 'message': {
+      const Author = row.author === 'agent' ? AgentMessage : PersonMessage;
+      return <Author row={row} onToggleOriginals={onToggleOriginals} />;
+    }
+  }
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  column: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+}));

@@ -1,0 +1,136 @@
+import type { Message } from '@live-chat/protocol';
+import type { OutboxEntry } from '@live-chat/sync';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { ChangeRow, MessageRow, Row, RowSource } from './rows';
+
+const GROUP_GAP_MS = 5 * 60_000;
+
+interface Moment {
+  time: number;
+  day: number;
+}
+
+/**
+ * A thread and its unsent replies, as the list draws them. Nothing in a row depends on the rows
+ * above it, so that history arrives without changing what is being read.
+ */
+export function buildRows(source: RowSource): Row[] {
+  const rows: Row[] = [];
+  let { unreadAfter } = source;
+  let day = source.hasOlder && source.messages[0] ? momentOf(source.messages[0]).day : -Infinity;
+  let lastTime = 0;
+
+  const add = (row: MessageRow | ChangeRow, moment: Moment): void => {
+    // Only forwards: a reply queued under a slow clock must not bring yesterday back.
+    if (moment.day > day) rows.push({ kind: 'day', key: `day:${moment.day}`, day: moment.day });
+    day = Math.max(day, moment.day);
+    if (unreadAfter !== null && row.stored?.sender === 'visitor' && row.stored.seq > unreadAfter) {
+      rows.push({ kind: 'unread', key: 'unread' });
+      unreadAfter = null;
+    }
+    const above = rows.at(-1);
+    if (above?.kind === 'message' && row.kind === 'message') {
+      const isSoon = Math.abs(moment.time - lastTime) < GROUP_GAP_MS;
+      above.endsGroup = !(isSoon && sharesCaption(above, row, source));
+    }
+    lastTime = moment.time;
+    rows.push(row);
+  };
+
+  for (const message of source.messages) {
+    const row = storedRow(message, source);
+    if (row) add(row, momentOf(message));
+  }
+  for (const entry of source.queued) {
+    const row = queuedRow(entry);
+    // A reply is in the thread a moment before it leaves the queue.
+    const isStored = source.messages.some(
+      ({ clientId, memberId }) => clientId === entry.clientId && memberId === source.userId,
+    );
+    if (!isStored) add(row, momentOf(entry));
+  }
+  rows.push({ kind: 'end', key: 'end' });
+  return rows;
+}
+
+/** Hands back the earlier object for each row that is unchanged, so that the list skips it. */
+export function reuseRows(earlier: readonly Row[], rows: readonly Row[]): Row[] {
+  return rows.map((row, index) => {
+    const held = earlier[index];
+    return held && isSameRow(held, row) ? held : row;
+  });
+}
+
+function isSameRow(a: Row, b: Row): boolean {
+  return (Object.keys(a) as (keyof Row)[]).every((field) => a[field] === b[field]);
+}
+
+const moments = new WeakMap<Message | OutboxEntry, Moment>();
+
+/** Remembered, because every new message walks the whole thread. */
+function momentOf(entry: Message | OutboxEntry): Moment {
+  let moment = moments.get(entry);
+  if (!moment) {
+    const time = Date.parse(entry.createdAt);
+    moment = { time, day: startOfDay(time).getTime() };
+    moments.set(entry, moment);
+  }
+  return moment;
+}
+
+function storedRow(stored: Message, source: RowSource): MessageRow | ChangeRow | null {
+  const { sender, seq, stateChange: change } = stored;
+  const isOwn = stored.memberId === source.userId;
+  if (sender === 'system') {
+    const isOpening = change?.from === null && change.to !== 'needs_human';
+    return !change || isOpening ? null : { kind: 'change', key: `${seq}`, stored, change, isOwn };
+  }
+  const isTeam = sender === 'member';
+  const translated = isOwn ? undefined : stored.translations[source.locale];
+  return {
+    kind: 'message',
+    key: isOwn ? stored.clientId : `${seq}`,
+    author: isTeam ? (isOwn ? 'self' : 'teammate') : sender,
+    stored,
+    queued: null,
+    text: source.showsOriginals ? stored.text : (translated ?? stored.text),
+    translation: translationState(translated, source),
+    delivery: isTeam ? (seq <= source.seenByVisitorSeq ? 'seen' : 'sent') : null,
+    endsGroup: true,
+  };
+}
+
+function translationState(
+  translated: string | null | undefined,
+  { showsOriginals }: RowSource,
+): MessageRow['translation'] {
+  if (translated === undefined) return 'none';
+  if (translated === null) return 'failed';
+  return showsOriginals ? 'hidden' : 'shown';
+}
+
+function queuedRow(queued: OutboxEntry): MessageRow {
+  return {
+    kind: 'message',
+    key: queued.clientId,
+    author: 'self',
+    stored: null,
+    queued,
+    text: queued.text,
+    translation: 'none',
+    delivery: queued.failure === null ? 'queued' : 'failed',
+    endsGroup: true,
+  };
+}
+
+/** Whether the lower row's caption tells the truth about the upper one too. */
+function sharesCaption(upper: MessageRow, lower: MessageRow, { isOffline }: RowSource): boolean {
+  if (upper.author !== lower.author || upper.translation !== lower.translation) return false;
+  if (upper.author === 'agent' || upper.delivery === 'failed') return false;
+  if (upper.author === 'teammate' && upper.stored?.memberId !== lower.stored?.memberId)
+    return false;
+  if (Boolean(upper.stored?.emailedAt) !== Boolean(lower.stored?.emailedAt)) return false;
+  // Online, a queued reply is sent within a moment, and a caption between the two would blink.
+  const isCatchingUp = !isOffline && upper.delivery === 'sent' && lower.delivery === 'queued';
+  return isCatchingUp || upper.delivery === lower.delivery;
+}

@@ -1,0 +1,53 @@
+import type { Locale, Message, StateChange } from '@live-chat/protocol';
+import type { OutboxEntry } from '@live-chat/sync';
+
+export type Delivery = 'queued' | 'failed' | 'sent' | 'seen';
+
+export interface MessageRow {
+  kind: 'message';
+  key: string;
+  author: 'visitor' | 'agent' | 'self' | 'teammate';
+  /** One of these two is set, and the key stays as a reply passes from one to the other. */
+  stored: Message | null;
+  queued: OutboxEntry | null;
+  /** What to draw: the translation, unless there is none or the original was asked for. */
+  text: string;
+  translation: 'none' | 'shown' | 'hidden' | 'failed';
+  /** Null unless the team wrote it. */
+  delivery: Delivery | null;
+  /** The last of a group carries the caption for all of it. */
+  endsGroup: boolean;
+}
+
+export interface ChangeRow {
+  kind: 'change';
+  key: string;
+  stored: Message;
+  change: StateChange;
+  isOwn: boolean;
+}
+
+export type Row =
+  | MessageRow
+  | ChangeRow
+  | { kind: 'day'; key: string; day: number }
+  | { kind: 'unread'; key: string }
+  /** Always last: it shows who is typing, and gives the list a short row to open at. */
+  | { kind: 'end'; key: string };
+
+export interface RowSource {
+  messages: readonly Message[];
+  queued: readonly OutboxEntry[];
+  hasOlder: boolean;
+  /** The "new" line goes above the visitor's first message after this `seq`. */
+  unreadAfter: number | null;
+  seenByVisitorSeq: number;
+  userId: string;
+  locale: Locale;
+  showsOriginals: boolean;
+  isOffline: boolean;
+}
+
+export function seqOf(row: Row | undefined): number | undefined {
+  return row && 'stored' in row ? row.stored?.seq : undefined;
+}

@@ -1,0 +1,75 @@
+import { LOCALES, primaryLanguage } from '@live-chat/protocol';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useStrings, type Translate } from '../../../i18n';
+import { makeStyles, useTheme } from '../../../theme';
+import type { MessageRow } from '../list/rows';
+import { CaptionAction } from './CaptionAction';
+import { clockTime } from './clock-time';
+
+const ICONS = { queued: 'clock', failed: 'alert', sent: 'check', seen: 'double-check' } as const;
+
+export interface MessageProps {
+  row: MessageRow;
+  onToggleOriginals: () => void;
+}
+
+/** The small line under a group: who, when, how far it got, and whether it is translated. */
+export function Caption({ row, onToggleOriginals }: MessageProps): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { author, stored, delivery, translation } = row;
+  const canToggle = translation === 'shown' || translation === 'hidden';
+  const facts = [
+    author === 'teammate' && stored?.memberName,
+    author !== 'agent' && stored && clockTime(stored.createdAt),
+    translationNote(row, t),
+    stored?.emailedAt && t('conversation.delivery.emailed'),
+    delivery && t(`conversation.delivery.${delivery}`),
+  ].filter(Boolean);
+
+  return (
+    <View style={[styles.caption, delivery !== null && styles.right]}>
+      {facts.map((fact, index) => (
+        <Text key={index} variant="caption" tone="secondary">
+          {index > 0 && '· '}
+          <Text variant="caption" tone="secondary">
+            {fact}
+          </Text>
+        </Text>
+      ))}
+      {delivery && <Icon name={ICONS[delivery]} size={14} color={colors.secondaryText} />}
+      {canToggle && (
+        <CaptionAction
+          label={t(
+            `conversation.translation.${translation === 'shown' ? 'showOriginal' : 'showTranslation'}`,
+          )}
+          tone="secondary"
+          onPress={onToggleOriginals}
+        />
+      )}
+    </View>
+  );
+}
+
+function translationNote({ translation, stored }: MessageRow, t: Translate): string | null {
+  if (translation === 'none') return null;
+  if (translation === 'failed') return t('conversation.translation.failed');
+  if (translation === 'hidden') return t('conversation.translation.original');
+  const source = LOCALES.find((locale) => locale === primaryLanguage(stored?.sourceLang ?? ''));
+  return t(`conversation.translation.from.${source ?? 'another'}`);
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  caption: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+  },
+  right: { justifyContent: 'flex-end' },
+}));
