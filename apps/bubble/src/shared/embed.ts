@@ -1,0 +1,27 @@
+import type { BubbleConfig } from '@live-chat/protocol/bubble-theme';
+
+/** What the script line on the shop's page says. */
+export interface Embed {
+  /** Ends with a slash. */
+  serverUrl: string;
+  publicKey: string;
+  trialToken: string | undefined;
+}
+
+/** What the loader has drawn, for the chat to build on. */
+export interface Stage {
+  root: ShadowRoot;
+  /** Carries the theme's variables. */
+  frame: HTMLElement;
+  launcher: HTMLButtonElement;
+}
+
+export type OpenPanel = () => void;
+
+/** The chat file's one export. */
+export type StartChat = (embed: Embed, config: BubbleConfig, stage: Stage) => OpenPanel;
+
+export const storagePrefix = (publicKey: string): string => `live-chat:${publicKey}:`;
+
+/** Stored once the visitor has written, so that the loader fetches the chat without a click. */
+export const HAS_WRITTEN_KEY = 'has-written';

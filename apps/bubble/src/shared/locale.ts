@@ -1,0 +1,3 @@
+import { nearestLocale } from '@live-chat/protocol';
+
+export const locale = nearestLocale(navigator.language);
