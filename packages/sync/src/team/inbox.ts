@@ -1,10 +1,4 @@
-import {
-  inboxOrder,
-  isInView,
-  LIMITS,
-  type Conversation,
-  type InboxView,
-} from '@live-chat/protocol';
+import { inboxOrder, isInView, type Conversation, type InboxView } from '@live-chat/protocol';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { Chore } from '../chore';
@@ -24,6 +18,7 @@ export interface InboxState {
 interface Frontier {
   cursor: string;
   lastRow: Conversation;
+  pages: number;
 }
 
 /** The list for one filter: every known conversation in view, down to the last page fetched. */
@@ -36,7 +31,7 @@ export class Inbox {
   }));
 
   private frontier: Frontier | null = null;
-  private rowsWanted: number = LIMITS.defaultPageSize;
+  private pagesWanted = 1;
   private needsRefresh = true;
   private readonly fetching: Chore;
 
@@ -52,21 +47,20 @@ export class Inbox {
   show(view: InboxView): void {
     if (shallow(view, this.store.getState().view)) return;
     this.frontier = null;
-    this.rowsWanted = LIMITS.defaultPageSize;
+    this.pagesWanted = 1;
     this.publish({ view, status: 'loading' });
     void this.refresh();
   }
 
-  /** Fetches again as many rows as are shown, so that the reader keeps their place. */
+  /** Fetches again as many pages as are shown, so that the reader keeps their place. */
   refresh(): Promise<void> {
     this.needsRefresh = true;
     return this.fetching.run();
   }
 
   loadMore(): Promise<void> {
-    const { ids, hasMore } = this.store.getState();
-    if (!hasMore) return Promise.resolve();
-    this.rowsWanted = ids.length + 1;
+    if (!this.frontier) return Promise.resolve();
+    this.pagesWanted = this.frontier.pages + 1;
     return this.fetching.run();
   }
 
@@ -78,8 +72,8 @@ export class Inbox {
     try {
       let frontier = isRefresh ? await this.fetchPage(view) : this.frontier;
       // A refresh asked for meanwhile, or another view, makes the rest of this run pointless.
-      while (frontier && !this.isOutdated() && this.rowsDownTo(frontier).length < this.rowsWanted) {
-        frontier = await this.fetchPage(view, frontier.cursor);
+      while (frontier && !this.isOutdated() && frontier.pages < this.pagesWanted) {
+        frontier = await this.fetchPage(view, frontier);
       }
       if (!this.isOutdated()) this.reach(frontier);
     } catch (error) {
@@ -93,12 +87,13 @@ export class Inbox {
     return this.needsRefresh;
   }
 
-  private async fetchPage(view: InboxView, cursor?: string): Promise<Frontier | null> {
-    const { items, nextCursor } = await this.api.conversations({ ...view, cursor });
+  private async fetchPage(view: InboxView, after?: Frontier): Promise<Frontier | null> {
+    const { items, nextCursor } = await this.api.conversations({ ...view, cursor: after?.cursor });
     // The page may hold a site that was lost since it was asked for.
     if (!this.isOutdated()) this.conversations.accept(items);
     const lastRow = items.at(-1);
-    return nextCursor !== null && lastRow ? { cursor: nextCursor, lastRow } : null;
+    if (nextCursor === null || !lastRow) return null;
+    return { cursor: nextCursor, lastRow, pages: (after?.pages ?? 0) + 1 };
   }
 
   /** A row that we would list, but the server did not, has changed behind our back or is gone. */
