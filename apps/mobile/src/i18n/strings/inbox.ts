@@ -49,8 +49,8 @@ export const inboxStrings = defineStrings({
         body: 'This list loads as soon as you are back online.',
       },
       install: 'Install',
-      showAll: 'Show all',
     },
+    loadFailed: 'The conversations could not be loaded.',
     unsent: {
       banner: { one: '%{count} reply was not sent', other: '%{count} replies were not sent' },
       review: 'Review',
@@ -117,8 +117,8 @@ export const inboxStrings = defineStrings({
         body: 'Cette liste se chargera dès votre retour en ligne.',
       },
       install: 'Installer',
-      showAll: 'Tout afficher',
     },
+    loadFailed: 'Impossible de charger les conversations.',
     unsent: {
       banner: {
         one: '%{count} réponse n’a pas été envoyée',
@@ -188,8 +188,8 @@ export const inboxStrings = defineStrings({
         body: 'Esta lista se cargará en cuanto vuelvas a tener conexión.',
       },
       install: 'Instalar',
-      showAll: 'Ver todas',
     },
+    loadFailed: 'No se pudieron cargar las conversaciones.',
     unsent: {
       banner: {
         one: '%{count} respuesta no se envió',
@@ -259,8 +259,8 @@ export const inboxStrings = defineStrings({
         body: 'Diese Liste lädt, sobald Sie wieder online sind.',
       },
       install: 'Installieren',
-      showAll: 'Alle anzeigen',
     },
+    loadFailed: 'Die Gespräche konnten nicht geladen werden.',
     unsent: {
       banner: {
         one: '%{count} Antwort wurde nicht gesendet',
@@ -331,8 +331,8 @@ export const inboxStrings = defineStrings({
         body: 'L’elenco si caricherà appena torni online.',
       },
       install: 'Installa',
-      showAll: 'Mostra tutte',
     },
+    loadFailed: 'Impossibile caricare le conversazioni.',
     unsent: {
       banner: {
         one: '%{count} risposta non è stata inviata',
@@ -402,8 +402,8 @@ export const inboxStrings = defineStrings({
         body: 'Esta lista carrega assim que voltar a ter ligação.',
       },
       install: 'Instalar',
-      showAll: 'Ver todas',
     },
+    loadFailed: 'Não foi possível carregar as conversas.',
     unsent: {
       banner: {
         one: '%{count} resposta não foi enviada',

@@ -1,0 +1,70 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
+import { useStore } from 'zustand';
+import { Spinner } from '../../components/Spinner';
+import { useTeamClient } from '../../hooks/useTeamClient';
+import { useOpenConversationId } from '../../navigation/useOpenConversationId';
+import { useTheme } from '../../theme';
+import { EmptyInbox } from './EmptyInbox';
+import { InboxRow } from './InboxRow';
+import { useRowFocus } from './useRowFocus';
+
+// Anchoring would hide a new first row above the top, or follow a row as it moves there.
+const NO_ANCHORING = { disabled: true };
+const FILL = { flexGrow: 1 };
+
+const keyOf = (conversationId: string): string => conversationId;
+
+interface Props {
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function InboxList({ isRefreshing, onRefresh }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { inbox, link } = useTeamClient();
+  const { ids, hasMore, status } = useStore(inbox.store);
+  const isOnline = useStore(link.store, ({ online }) => online);
+  const openId = useOpenConversationId();
+  const list = useRef<FlashListRef<string>>(null);
+  const { tabStop, onRowFocus, onViewableItemsChanged } = useRowFocus(ids, list);
+
+  const renderRow = useCallback(
+    ({ item: id }: { item: string }) => (
+      <InboxRow
+        conversationId={id}
+        isOpen={id === openId}
+        tabIndex={tabStop === undefined || id === tabStop ? 0 : -1}
+        onFocus={onRowFocus}
+      />
+    ),
+    [openId, tabStop, onRowFocus],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      testID="inbox-list"
+      data={ids}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      contentContainerStyle={ids.length === 0 ? FILL : undefined}
+      onViewableItemsChanged={onViewableItemsChanged}
+      onEndReached={() => void inbox.loadMore()}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={EmptyInbox}
+      ListFooterComponent={hasMore && isOnline && status !== 'failed' ? Spinner : null}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
+          tintColor={colors.secondaryText}
+          colors={[colors.accentText]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useSignedInUser } from '../../hooks/useSignedInUser';
+import { useTeamClient } from '../../hooks/useTeamClient';
+import { useLocale, useStrings } from '../../i18n';
+import { openConversation } from '../../navigation/actions';
+import { makeStyles } from '../../theme';
+import { ageLabel } from './age-label';
+import { PreviewLine } from './PreviewLine';
+import { rowElementId } from './row-focus';
+import { rowPreview } from './row-preview';
+import { useRowActivity } from './useRowActivity';
+import { VisitorAvatar } from './VisitorAvatar';
+import { visitorInitials, visitorLabel } from './visitor-label';
+
+interface Props {
+  conversationId: string;
+  isOpen: boolean;
+  tabIndex?: 0 | -1;
+  onFocus?: (conversationId: string) => void;
+}
+
+export const InboxRow = memo(function InboxRow(props: Props): ReactElement | null {
+  const { conversationId, isOpen, tabIndex, onFocus } = props;
+  const t = useStrings();
+  const styles = useStyles();
+  const locale = useLocale();
+  const now = useNow();
+  const user = useSignedInUser();
+  const client = useTeamClient();
+  const activity = useRowActivity(conversationId, isOpen);
+  const siteName = useStore(
+    client.sites.store,
+    ({ items }) => items.find(({ id }) => id === activity?.conversation.siteId)?.name,
+  );
+  const isOffline = useStore(client.link.store, (link) => link.showOffline);
+  if (!activity) return null;
+
+  const { visitor, state, unreadForTeam, lastMessageAt } = activity.conversation;
+  const name = visitorLabel(visitor, t);
+  const age = ageLabel(lastMessageAt, now, locale, t);
+  const preview = rowPreview(activity, user.id, t);
+  const isUnread = unreadForTeam > 0;
+  // Offline, we cannot know who is still there.
+  const isOnline = visitor.online && !isOffline;
+  const spoken = [
+    name,
+    isUnread && t('inbox.row.unread', { count: unreadForTeam }),
+    state === 'needs_human' && t('inbox.row.needsHuman'),
+    state === 'closed' && t('inbox.row.closed'),
+    `${preview.prefix ?? ''} ${preview.text}`.trim(),
+    preview.iconLabel,
+    age,
+    siteName,
+    isOnline && t('inbox.row.online'),
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      id={rowElementId(conversationId)}
+      testID="inbox-row"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-current={isOpen}
+      tabIndex={tabIndex}
+      onFocus={() => onFocus?.(conversationId)}
+      onPress={() => openConversation(conversationId)}
+      style={({ pressed }) => [styles.row, (isOpen || pressed) && styles.selected]}
+    >
+      {isOpen && <View style={styles.openMark} />}
+      <VisitorAvatar initials={visitorInitials(visitor)} isOnline={isOnline} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text weight={isUnread ? 'semibold' : 'regular'} numberOfLines={1} style={styles.grow}>
+            {name}
+          </Text>
+          <Text variant="caption" tone={isOpen ? 'secondary' : 'faint'}>
+            {age}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <PreviewLine preview={preview} isUnread={isUnread} />
+          {isUnread && <View style={styles.unreadDot} />}
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="caption"
+            tone={isOpen ? 'secondary' : 'faint'}
+            numberOfLines={1}
+            style={styles.grow}
+          >
+            {siteName}
+          </Text>
+          {state === 'needs_human' && (
+            <View style={styles.badge}>
+              <Text variant="caption" weight="medium" tone="onAccent">
+                {t('inbox.row.needsHuman')}
+              </Text>
+            </View>
+          )}
+          {state === 'closed' && (
+            <Text variant="caption" tone="secondary">
+              {t('inbox.row.closed')}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    // Drawn outside the row, the focus ring would be cut off by the list's edge.
+    outlineOffset: -2,
+  },
+  selected: { backgroundColor: colors.selected },
+  openMark: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 3,
+    backgroundColor: colors.accent,
+  },
+  lines: { flex: 1 },
+  line: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  grow: { flex: 1, textAlign: 'left' },
+  unreadDot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.accent },
+  badge: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: radius.xs,
+    backgroundColor: colors.urgent,
+  },
+}));

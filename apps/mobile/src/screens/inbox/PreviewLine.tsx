@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../theme';
+import type { RowPreview } from './row-preview';
+
+interface Props {
+  preview: RowPreview;
+  isUnread: boolean;
+}
+
+export function PreviewLine({ preview, isUnread }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { icon, prefix, prefixTone, text, tone = isUnread ? 'primary' : 'secondary' } = preview;
+  const iconColor = prefixTone === 'error' ? colors.errorText : colors.secondaryText;
+  return (
+    <>
+      {icon && <Icon name={icon} size={16} color={iconColor} />}
+      <Text variant="small" tone={tone} numberOfLines={1} style={styles.words}>
+        {prefix && (
+          <Text variant="small" tone={prefixTone ?? tone}>
+            {`${prefix} `}
+          </Text>
+        )}
+        {text}
+      </Text>
+    </>
+  );
+}
+
+// Right-to-left text would otherwise move to the far side of the row.
+const styles = StyleSheet.create({ words: { flex: 1, textAlign: 'left' } });

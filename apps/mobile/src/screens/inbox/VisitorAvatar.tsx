@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { makeStyles } from '../../theme';
+
+interface Props {
+  initials: string;
+  isOnline: boolean;
+}
+
+export function VisitorAvatar({ initials, isOnline }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.disc}>
+      <Text variant="small" weight="semibold" tone="secondary" maxFontSizeMultiplier={1.3}>
+        {initials}
+      </Text>
+      {isOnline && <View style={styles.presence} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size }) => ({
+  disc: {
+    width: size.touch,
+    height: size.touch,
+    borderRadius: size.touch / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
+  presence: {
+    position: 'absolute',
+    right: -1,
+    bottom: -1,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.canvas,
+    backgroundColor: colors.presence,
+  },
+}));

@@ -1,0 +1,51 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { rowElementId, type RowFocus, type RowListRef } from './row-focus';
+
+const DESTINATIONS: Record<string, (index: number, last: number) => number> = {
+  ArrowUp: (index) => index - 1,
+  ArrowDown: (index) => index + 1,
+  Home: () => 0,
+  End: (_index, last) => last,
+};
+
+const rowElement = (id: string): HTMLElement | null => document.getElementById(rowElementId(id));
+
+/**
+ * Recycled rows are out of order in the DOM, so Tab would jump about. The list is one Tab stop
+ * instead, and the arrow keys follow the order on screen.
+ */
+export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus {
+  const [current, setCurrent] = useState<string>();
+
+  const moveFocus = useEffectEvent(async (event: KeyboardEvent): Promise<void> => {
+    const destination = DESTINATIONS[event.key];
+    if (!destination || event.altKey || event.metaKey || event.ctrlKey) return;
+    const from = ids.findIndex((id) => rowElementId(id) === document.activeElement?.id);
+    if (from < 0) return;
+    event.preventDefault();
+    const index = destination(from, ids.length - 1);
+    const id = ids[index];
+    if (id === undefined) return;
+    if (!rowElement(id)) await list.current?.scrollToIndex({ index });
+    rowElement(id)?.focus({ preventScroll: true });
+    rowElement(id)?.scrollIntoView({ block: 'nearest' });
+  });
+
+  useEffect(() => {
+    const listener = (event: KeyboardEvent): void => void moveFocus(event);
+    document.addEventListener('keydown', listener);
+    return () => document.removeEventListener('keydown', listener);
+  }, []);
+
+  // A row that has scrolled away may be recycled, and would take the Tab stop with it.
+  const onViewableItemsChanged = useCallback<NonNullable<RowFocus['onViewableItemsChanged']>>(
+    ({ viewableItems }) =>
+      setCurrent((id) =>
+        viewableItems.some(({ item }) => item === id) ? id : viewableItems[0]?.item,
+      ),
+    [],
+  );
+
+  const tabStop = current !== undefined && ids.includes(current) ? current : ids[0];
+  return { tabStop, onRowFocus: setCurrent, onViewableItemsChanged };
+}
