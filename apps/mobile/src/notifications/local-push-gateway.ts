@@ -1,4 +1,3 @@
-import { LIMITS } from '@live-chat/protocol';
 import type { TeamClient } from '@live-chat/sync';
 import type { Translate } from '../i18n';
 import { messageLine } from '../screens/inbox/row-preview';
@@ -18,12 +17,14 @@ export class LocalPushGateway implements PushGateway {
     new VisitorArrivals(client, (arrival) => this.deliver(arrival));
   }
 
-  async register(token: string): Promise<void> {
+  register(token: string): Promise<void> {
     this.tokens.add(token);
+    return Promise.resolve();
   }
 
-  async unregister(token: string): Promise<void> {
+  unregister(token: string): Promise<void> {
     this.tokens.delete(token);
+    return Promise.resolve();
   }
 
   onReceive(handler: (push: Push) => void): () => void {
@@ -40,7 +41,7 @@ export class LocalPushGateway implements PushGateway {
   private describe({ conversation, message }: Arrival): Push {
     const { items: sites } = this.client.sites.store.getState();
     const siteName = sites.find(({ id }) => id === conversation.siteId)?.name;
-    const line =
+    const body =
       message.sender === 'visitor'
         ? messageLine(message, this.t)
         : this.t('inbox.row.unread', { count: conversation.unreadForTeam });
@@ -48,7 +49,7 @@ export class LocalPushGateway implements PushGateway {
       id: `${conversation.id}/${message.seq}`,
       conversationId: conversation.id,
       title: [visitorLabel(conversation.visitor, this.t), siteName].filter(Boolean).join(' · '),
-      body: [...line].slice(0, LIMITS.messagePreview).join(''),
+      body,
     };
   }
 }

@@ -13,12 +13,13 @@ export const notifier: Notifier = {
   async prepare(channelName) {
     // Without a handler, nothing is shown while the app is in front.
     Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
+      handleNotification: () =>
+        Promise.resolve({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
     });
     // Android 13 shows no permission prompt until a channel exists.
     if (Platform.OS === 'android') {

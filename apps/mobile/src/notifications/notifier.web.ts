@@ -13,15 +13,15 @@ const isSupported = (): boolean =>
 export const notifier: Notifier = {
   prepare: () => Promise.resolve(),
 
-  async readPermission() {
-    return isSupported() ? PERMISSIONS[Notification.permission] : 'unsupported';
+  readPermission() {
+    return Promise.resolve(isSupported() ? PERMISSIONS[Notification.permission] : 'unsupported');
   },
 
   async requestPermission() {
     await Notification.requestPermission();
   },
 
-  async show({ id, conversationId, title, body }) {
+  show({ id, conversationId, title, body }) {
     // Under one tag, the browser shows a message once however many tabs report it.
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
@@ -30,14 +30,16 @@ export const notifier: Notifier = {
     };
     shown.get(conversationId)?.close();
     shown.set(conversationId, notification);
+    return Promise.resolve();
   },
 
-  async dismiss(isStale) {
+  dismiss(isStale) {
     for (const [conversationId, notification] of shown) {
       if (!isStale(conversationId)) continue;
       notification.close();
       shown.delete(conversationId);
     }
+    return Promise.resolve();
   },
 
   onTap(handler) {
