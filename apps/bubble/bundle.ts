@@ -3,8 +3,8 @@ import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build, transform, type BuildOptions, type OutputFile, type Plugin } from 'esbuild';
 
-/** The oldest browsers with constructed stylesheets. */
-const BROWSERS = ['chrome105', 'firefox110', 'safari16.4'];
+/** The oldest browsers with both constructed stylesheets and `:has()`. */
+const BROWSERS = ['chrome105', 'firefox121', 'safari16.4'];
 
 const stylesAsText: Plugin = {
   name: 'styles-as-text',
@@ -17,6 +17,21 @@ const stylesAsText: Plugin = {
   },
 };
 
+/** Socket.IO ships three transports, and has no setting to leave out the two that we never use. */
+const webSocketOnly: Plugin = {
+  name: 'websocket-only',
+  setup(bundler): void {
+    const source = (file: string): RegExp =>
+      new RegExp(`engine\\.io-client.build.esm.${file}\\.js$`);
+    bundler.onLoad({ filter: source('transports.index') }, () => ({
+      contents: `import { WS } from './websocket.js'; export const transports = { websocket: WS };`,
+    }));
+    bundler.onLoad({ filter: source('transports.(polling-\\w+|webtransport)') }, () => ({
+      contents: 'export let XHR, Fetch, WT;',
+    }));
+  },
+};
+
 async function bundleOne(options: BuildOptions): Promise<OutputFile> {
   const { outputFiles } = await build({
     absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
@@ -24,7 +39,7 @@ async function bundleOne(options: BuildOptions): Promise<OutputFile> {
     bundle: true,
     minify: true,
     target: BROWSERS,
-    plugins: [stylesAsText],
+    plugins: [stylesAsText, webSocketOnly],
     ...options,
     write: false,
   });

@@ -1,6 +1,6 @@
 import type { AnchorHTMLAttributes, VNode } from 'preact';
 
-type Props = AnchorHTMLAttributes<HTMLAnchorElement> & { href: string | undefined };
+type Props = AnchorHTMLAttributes & { href: string | undefined };
 
 /** Opens beside the chat. A catalog supplies some addresses, so only web ones become links. */
 export function ExternalLink({ href = '', ...anchor }: Props): VNode {

@@ -1,7 +1,7 @@
 import type { ButtonHTMLAttributes, VNode } from 'preact';
 import { Icon, type IconName } from './Icon';
 
-interface Props extends ButtonHTMLAttributes<HTMLButtonElement> {
+interface Props extends ButtonHTMLAttributes {
   icon: IconName;
   label: string;
   look?: 'tool' | 'send';

@@ -4,9 +4,9 @@ import type { UploadOptions } from '@live-chat/sync';
 const TIMEOUT_MS = 15_000;
 
 /** An answer that is not the server's own, such as a proxy's error page, is a network fault. */
-function readAnswer<Answer>(isOk: boolean, text: string): Answer {
+function readAnswer(isOk: boolean, text: string): unknown {
   const body: unknown = JSON.parse(text);
-  if (isOk) return body as Answer;
+  if (isOk) return body;
   const { error } = body as { error?: Partial<ErrorBody> };
   throw error?.code ? ApiError.from(error as ErrorBody) : new Error(text);
 }
@@ -31,7 +31,7 @@ export async function callServer<Answer>(
     credentials: 'omit',
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
-  return readAnswer(response.ok, await response.text());
+  return readAnswer(response.ok, await response.text()) as Answer;
 }
 
 /** `fetch` cannot report an upload's progress. */
@@ -53,5 +53,8 @@ export async function uploadFile(
     request.setRequestHeader('authorization', `Bearer ${token}`);
     request.send(form);
   });
-  return readAnswer(request.status >= 200 && request.status < 300, request.responseText);
+  return readAnswer(
+    request.status >= 200 && request.status < 300,
+    request.responseText,
+  ) as Attachment;
 }
