@@ -1,0 +1,14 @@
+import type { AccountTables } from './accounts';
+import type { AuthTables } from './auth';
+import type { ChatTables } from './chat';
+import type { JobTables } from './jobs';
+import type { SiteTables } from './sites';
+import type { UploadTables } from './uploads';
+
+/** Ids, ISO timestamps and JSON are text, and flags are 0 or 1, on both databases. */
+export type Tables = AccountTables &
+  AuthTables &
+  ChatTables &
+  JobTables &
+  SiteTables &
+  UploadTables;

@@ -1,0 +1,17 @@
+import { MINUTE_MS } from '../time';
+
+const perMinute = (max: number): { max: number; timeWindow: number } => ({
+  max,
+  timeWindow: MINUTE_MS,
+});
+
+/** Calls to one route from one network address. docs/operating.md lists them. */
+export const RATE_LIMITS = {
+  signInMail: perMinute(20),
+  signInAttempt: perMinute(30),
+  session: perMinute(120),
+  upload: perMinute(60),
+  bubbleConfig: perMinute(600),
+  visitorSession: perMinute(120),
+  visitorDetails: perMinute(600),
+};

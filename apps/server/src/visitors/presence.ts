@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { isRefusal } from '@live-chat/protocol';
+import type { Context } from '../context';
+import type { Change } from '../conversations/change';
+import type { ConversationWriter } from '../conversations/writer';
+import { isoAfter, SECOND_MS } from '../time';
+
+const HEARTBEAT_MS = 5 * SECOND_MS;
+const PRESUMED_DEAD_MS = 4 * HEARTBEAT_MS;
+
+function presenceOnNode(
+  visitorId: string,
+  nodeId: string,
+  isThere: boolean,
+  at?: string,
+): Change<void> {
+  return {
+    conversationId: visitorId,
+    apply(draft) {
+      const { nodeIds, details } = draft.visitor;
+      if (nodeIds.includes(nodeId) === isThere) return;
+      const moment = at ?? draft.now;
+      draft.updateVisitor(
+        { lastSeenAt: moment > details.lastSeenAt ? moment : details.lastSeenAt },
+        isThere ? [...nodeIds, nodeId] : nodeIds.filter((id) => id !== nodeId),
+      );
+    },
+  };
+}
+
+/**
+ * A visitor is online while any node holds a socket of theirs. Each node counts its own, records
+ * a visitor's first and last, and clears the records of nodes whose heartbeat has stopped.
+ */
+export class Presence {
+  private readonly nodeId = randomUUID();
+  private readonly socketCounts = new Map<string, number>();
+  /** Visitors whose record could not be written, to try again at the next heartbeat. */
+  private readonly unrecorded = new Set<string>();
+  private timer?: NodeJS.Timeout;
+  private beating: Promise<void> | null = null;
+
+  constructor(
+    private readonly context: Context,
+    private readonly writer: ConversationWriter,
+  ) {}
+
+  async start(): Promise<void> {
+    await this.beat();
+    this.timer = setInterval(() => {
+      this.beating ??= this.beat()
+        .catch((err: unknown) => this.context.log.error({ err }, 'Presence could not be updated'))
+        .finally(() => (this.beating = null));
+    }, HEARTBEAT_MS);
+  }
+
+  /** The node's row stays, so that the next heartbeat anywhere clears what it failed to. */
+  async stop(): Promise<void> {
+    clearInterval(this.timer);
+    await this.beating;
+  }
+
+  arrive(visitorId: string): void {
+    const count = this.socketCounts.get(visitorId) ?? 0;
+    this.socketCounts.set(visitorId, count + 1);
+    if (count === 0) this.record(visitorId);
+  }
+
+  leave(visitorId: string): void {
+    const count = this.socketCounts.get(visitorId) ?? 0;
+    if (count > 1) {
+      this.socketCounts.set(visitorId, count - 1);
+    } else {
+      this.socketCounts.delete(visitorId);
+      this.record(visitorId);
+    }
+  }
+
+  private record(visitorId: string): void {
+    this.unrecorded.delete(visitorId);
+    this.writer
+      .write(presenceOnNode(visitorId, this.nodeId, this.socketCounts.has(visitorId)))
+      .catch((error: unknown) => {
+        if (!isRefusal(error)) this.unrecorded.add(visitorId);
+      });
+  }
+
+  private async beat(): Promise<void> {
+    const { db, now, settings } = this.context;
+    const aliveAt = now().toISOString();
+    const own = await db
+      .updateTable('nodes')
+      .set({ aliveAt })
+      .where('id', '=', this.nodeId)
+      .executeTakeFirst();
+    if (own.numUpdatedRows === 0n) {
+      // This node is new, or stalled for so long that another cleared its visitors.
+      await db.insertInto('nodes').values({ id: this.nodeId, aliveAt }).execute();
+      for (const visitorId of this.socketCounts.keys()) this.unrecorded.add(visitorId);
+    }
+    for (const visitorId of [...this.unrecorded]) this.record(visitorId);
+
+    // A SQLite folder has one server, so there every other node is dead already.
+    let dead = db.selectFrom('nodes').selectAll().where('id', '!=', this.nodeId);
+    if (settings.databaseUrl)
+      dead = dead.where('aliveAt', '<', isoAfter(aliveAt, -PRESUMED_DEAD_MS));
+    for (const node of await dead.execute()) await this.clear(node.id, node.aliveAt);
+  }
+
+  private async clear(nodeId: string, aliveAt: string): Promise<void> {
+    const { db } = this.context;
+    const visitors = await db
+      .selectFrom('visitors')
+      .select('id')
+      .where('nodeIds', 'is not', null)
+      .where('nodeIds', 'like', `%${nodeId}%`)
+      .execute();
+    await this.writer.writeAll(
+      visitors.map(({ id }) => presenceOnNode(id, nodeId, false, aliveAt)),
+    );
+    await db.deleteFrom('nodes').where('id', '=', nodeId).execute();
+  }
+}
