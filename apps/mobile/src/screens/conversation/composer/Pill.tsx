@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
 import { makeStyles, useTheme, type Theme } from '../../../theme';
 
 export const RING_WIDTH = 2;
 
 /** Keyframes run off the JavaScript thread, so the ring costs typing nothing. */
-function accentCycle({ accent, urgent, presence }: Theme['colors']): CSSAnimationProperties {
+function accentCycle({ accent, urgent, presence }: Theme['colors']): CSSStyle<ViewStyle> {
   return {
     animationName: {
       '0%': { borderColor: accent },
