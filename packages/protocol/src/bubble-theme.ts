@@ -125,7 +125,7 @@ export function bubbleTheme(style: BubbleStyle, color: string): BubbleTheme {
   return {
     ...values,
     mutedText: readable(mix(values.panel.text, values.panel.fill, 36)),
-    linkText: readable(style === 'minimal' ? INK : color),
+    linkText: readable(style === 'neo' || style === 'minimal' ? INK : color),
     errorText: readable('#c62f21'),
   };
 }

@@ -1,6 +1,6 @@
 import { ApiError, LIMITS } from '@live-chat/protocol';
 import type { VNode } from 'preact';
-import { useState } from 'preact/hooks';
+import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { useConnection } from '../hooks/useConnection';
 import { useStore } from '../hooks/useStore';
 import { t } from '../strings';
@@ -17,6 +17,9 @@ export function DetailsForm({ asksName, onSaved }: Props): VNode {
   // Only what was edited is sent, so an untouched field erases nothing.
   const [edits, setEdits] = useState<{ name?: string; email?: string }>({});
   const [problem, setProblem] = useState<string>();
+  const nameField = useRef<HTMLInputElement>(null);
+
+  useLayoutEffect(() => nameField.current?.focus(), []);
 
   function save(event: Event): void {
     event.preventDefault();
@@ -41,7 +44,7 @@ export function DetailsForm({ asksName, onSaved }: Props): VNode {
       {asksName && (
         <label>
           {t.name}
-          <input dir="auto" maxLength={LIMITS.name} {...field('name')} />
+          <input ref={nameField} dir="auto" maxLength={LIMITS.name} {...field('name')} />
         </label>
       )}
       <div class="field-with-button">

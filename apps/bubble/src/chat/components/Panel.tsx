@@ -81,6 +81,7 @@ export function Panel({ config, onClose }: Props): VNode {
       )}
       <Thread
         config={config}
+        onIntroduce={() => setShowsDetails(true)}
         onQuickReply={(text) => {
           focusThread();
           sending.sendText(text);

@@ -9,16 +9,17 @@ import { useStore } from '../hooks/useStore';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { fill, t } from '../strings';
 import { Icon } from './Icon';
-import { MessageText } from './MessageText';
 import { QueuedRow } from './QueuedRow';
 import { StoredRows } from './StoredRows';
+import { Welcome } from './Welcome';
 
 interface Props {
   config: BubbleConfig;
+  onIntroduce: () => void;
   onQuickReply: (text: string) => void;
 }
 
-export function Thread({ config, onQuickReply }: Props): VNode {
+export function Thread({ config, onIntroduce, onQuickReply }: Props): VNode {
   const { thread, outbox, typing, link } = useConnection().client;
   const { messages, hasOlder } = useStore(thread.store);
   const { entries, uploadProgress } = useStore(outbox.store);
@@ -59,9 +60,7 @@ export function Thread({ config, onQuickReply }: Props): VNode {
               {t.earlier}
             </button>
           ) : (
-            <div class="row welcome">
-              <MessageText text={config.welcomeMessage || t.welcome} />
-            </div>
+            <Welcome text={config.welcomeMessage} onIntroduce={onIntroduce} />
           )}
           <StoredRows
             messages={messages}

@@ -18,11 +18,9 @@
 
 .pill:has(textarea:focus) {
   border-color: var(--link-text);
-  box-shadow: 0 0 0 1px var(--link-text);
 }
 
 .outlined .pill:has(textarea:focus) {
-  border-color: var(--border-color);
   box-shadow: 3px 3px 0 var(--border-color);
 }
 

@@ -64,6 +64,10 @@ a {
   text-decoration: none;
 }
 
+.outlined .button {
+  box-shadow: 2px 2px 0 var(--border-color);
+}
+
 .button:hover {
   background: var(--team-message-fill);
 }
@@ -199,9 +203,9 @@ a {
 .details input {
   width: 100%;
   height: 44px;
-  padding: 0 12px;
+  padding: 0 14px;
   border: var(--line);
-  border-radius: min(var(--radius-control), 12px);
+  border-radius: var(--radius-control);
   background: var(--panel-fill);
   font-weight: 400;
 }

@@ -25,7 +25,7 @@
   position: relative;
   display: flex;
   flex-direction: column;
-  gap: 4px;
+  gap: 6px;
   align-items: flex-start;
 }
 
@@ -61,6 +61,7 @@
   flex-wrap: wrap;
   gap: 4px;
   align-items: center;
+  margin-top: -2px;
   padding: 0 4px 6px;
   font-size: 12px;
 }
@@ -71,6 +72,7 @@
 }
 
 .author {
+  margin-bottom: -2px;
   padding: 6px 4px 0;
   color: var(--link-text);
   font-size: 12px;
