@@ -9,7 +9,7 @@ import type { Context, ServerEvents } from './context';
 import type { ConversationWriter } from './conversations/writer';
 import { openDatabase } from './db/database';
 import { openDiskFileStore } from './files/disk-file-store';
-import { createApp, installPlugins, type App } from './http/app';
+import { closeApp, createApp, installPlugins, type App } from './http/app';
 import { loadSecret } from './identity/secret';
 import { createSigner } from './identity/signer';
 import { JobQueue } from './jobs/job-queue';
@@ -47,7 +47,7 @@ export async function startServer(
   const context = await openContext(app, settings, overrides);
   const close = async (): Promise<void> => {
     await context.jobs.stop();
-    await app.close();
+    await closeApp(app);
     await context.db.destroy();
   };
   try {

@@ -1,0 +1,21 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { writeDurably } from '../files/write-durably';
+import type { Settings } from '../settings';
+
+/** An unguessable string that is safe in an address or a file name. */
+export function randomToken(bytes: number): string {
+  return randomBytes(bytes).toString('hex');
+}
+
+/** The operator's secret, or else the one that the first start left in the data folder. */
+export async function loadSecret({ secret, dataDir }: Settings): Promise<string> {
+  if (secret) return secret;
+  const path = join(dataDir, 'secret');
+  if (!existsSync(path)) await writeDurably(path, randomToken(32));
+  const saved = (await readFile(path, 'utf8')).trim();
+  if (saved === '') throw new Error(`${path} is empty. Restore it, or delete it for a new one.`);
+  return saved;
+}

@@ -1,0 +1,62 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const publicUrlSchema = z
+  .url({
+    protocol: /^https?$/,
+    abort: true,
+    error: 'Give an address such as https://chat.shop.com',
+  })
+  .transform((address) => new URL(address))
+  .refine((url) => url.href === `${url.origin}/`, 'Give an address without a path')
+  .transform((url) => url.origin);
+
+const environmentSchema = z.object({
+  PORT: z.coerce.number('Give a port number').int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: publicUrlSchema.optional(),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Give a postgres:// address')
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'Give an smtp:// or smtps:// address' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'Give an email address').optional(),
+  SECRET: z.string().min(32, 'Give at least 32 random characters').optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(
+      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Give IP addresses or ranges')),
+    )
+    .default([]),
+  RATE_LIMITS: z.enum(['on', 'off']).default('on'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
+});
+
+const settingsSchema = environmentSchema.transform((env) => ({
+  port: env.PORT,
+  host: env.HOST,
+  publicUrl: env.PUBLIC_URL,
+  dataDir: resolve(env.DATA_DIR),
+  databaseUrl: env.DATABASE_URL,
+  smtpUrl: env.SMTP_URL,
+  mailFrom: env.MAIL_FROM,
+  secret: env.SECRET,
+  trustedProxies: env.TRUSTED_PROXIES,
+  rateLimits: env.RATE_LIMITS === 'on',
+  logLevel: env.LOG_LEVEL,
+}));
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Throws an error that names each bad setting, and never its value, which may hold a password. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const filled = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = settingsSchema.safeParse(Object.fromEntries(filled));
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
+  throw new Error(['Some settings are not valid.', ...faults].join('\n'));
+}
