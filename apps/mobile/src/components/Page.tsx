@@ -4,14 +4,15 @@ import { makeStyles } from '../theme';
 import { ScrollColumn } from './ScrollColumn';
 import { TitleBar } from './TitleBar';
 
-type Props = ComponentProps<typeof TitleBar> & { children: ReactNode };
+type Props = ComponentProps<typeof TitleBar> & { banner?: ReactNode; children: ReactNode };
 
 /** A plain screen: a title bar over a scrolling column. */
-export function Page({ children, ...titleBar }: Props): ReactElement {
+export function Page({ banner, children, ...titleBar }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.page}>
       <TitleBar {...titleBar} />
+      {banner}
       <ScrollColumn>{children}</ScrollColumn>
     </View>
   );

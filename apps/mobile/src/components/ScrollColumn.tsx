@@ -1,22 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '../theme';
+import { makeStyles } from '../theme';
+import { FormScrollView } from './keyboard';
 
-/** The reading column. It keeps the focused field, and the button under it, above the keyboard. */
+/** The reading column. */
 export function ScrollColumn({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { size } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={2 * size.control}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={[styles.column, { marginBottom: bottom }]}>{children}</View>
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }
 

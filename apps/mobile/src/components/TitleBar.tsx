@@ -28,8 +28,8 @@ export function TitleBar({ title, onBack, action }: Props): ReactElement {
         <IconButton
           icon="menu"
           label={t('common.menu')}
-          aria-expanded={sidebar.isOpen}
-          onPress={() => sidebar.setOpen(!sidebar.isOpen)}
+          aria-expanded={sidebar?.isOpen}
+          onPress={sidebar?.toggle}
         />
       )}
       <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>

@@ -1,14 +1,13 @@
-import { useWindowDimensions } from 'react-native';
-import { create } from 'zustand';
-import { size } from '../theme/metrics';
+import { createContext, use } from 'react';
 
-/** Null until the user chooses. */
-const useChoice = create<{ isOpen: boolean | null }>(() => ({ isOpen: null }));
+export interface SidebarControl {
+  isOpen: boolean;
+  toggle: () => void;
+}
 
-const setOpen = (isOpen: boolean): void => useChoice.setState({ isOpen });
+export const SidebarContext = createContext<SidebarControl | null>(null);
 
-/** The sidebar starts open where it leaves room for a list and its detail. */
-export function useSidebar(): { isOpen: boolean; setOpen: (isOpen: boolean) => void } {
-  const isRoomy = useWindowDimensions().width >= size.wide + size.sidebar;
-  return { isOpen: useChoice((choice) => choice.isOpen) ?? isRoomy, setOpen };
+/** Null on a screen that has no sidebar beside it. */
+export function useSidebar(): SidebarControl | null {
+  return use(SidebarContext);
 }

@@ -7,6 +7,9 @@ import { composerStrings } from './strings/composer';
 import { conversationStrings } from './strings/conversation';
 import { errorStrings } from './strings/errors';
 import { inboxStrings } from './strings/inbox';
+import { shellStrings } from './strings/shell';
+import { signInStrings } from './strings/sign-in';
+import { sitesStrings } from './strings/sites';
 
 const features = {
   attachments: attachmentsStrings,
@@ -15,6 +18,9 @@ const features = {
   conversation: conversationStrings,
   errors: errorStrings,
   inbox: inboxStrings,
+  shell: shellStrings,
+  signIn: signInStrings,
+  sites: sitesStrings,
 };
 
 export type StringKey = KeyOf<{ [Name in keyof typeof features]: (typeof features)[Name]['en'] }>;

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { radius, size, space } from './metrics';
 import { palettes, type Palette } from './palette';
 import { fonts, typeScale } from './type-scale';
@@ -12,8 +13,15 @@ const themes: Record<Theme['scheme'], Theme> = {
   light: { ...scales, scheme: 'light', colors: palettes.light },
 };
 
+const systemScheme = (): Theme['scheme'] =>
+  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+
+// One listener for the app: on the web, `useColorScheme` subscribes anew after every render.
+const useScheme = create(systemScheme);
+Appearance.addChangeListener(() => useScheme.setState(systemScheme()));
+
 export function useTheme(): Theme {
-  return themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return themes[useScheme()];
 }
 
 /** Builds a style sheet once per theme, and returns the hook that picks the current one. */

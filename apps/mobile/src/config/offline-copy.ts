@@ -1,0 +1,3 @@
+export function keepOfflineCopy(): void {
+  // The phone app is installed whole.
+}

@@ -1,0 +1,33 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { WEBSITE_PATH } from '../config/website-path';
+import type { DrawerRoutes } from './routes';
+
+const SITE_ROUTES = ['NewSite', 'Site'];
+
+export const linking: LinkingOptions<DrawerRoutes> = {
+  prefixes: ['livechat://'],
+  config: {
+    path: Platform.OS === 'web' ? WEBSITE_PATH : undefined,
+    screens: {
+      Main: {
+        initialRouteName: 'Home',
+        screens: {
+          Home: { screens: { Inbox: 'inbox', Sites: 'sites' } },
+          Conversation: 'inbox/:conversationId',
+          NewSite: 'sites/new',
+          Site: 'sites/:siteId',
+        },
+      },
+    },
+  },
+
+  /** Puts the Sites tab, and not the first tab, under a site's page. */
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const [home, detail] = state?.routes[0]?.state?.routes ?? [];
+    if (!home || !detail || !SITE_ROUTES.includes(detail.name)) return state;
+    const routes = [{ name: 'Home', state: { routes: [{ name: 'Sites' }] } }, detail];
+    return { routes: [{ name: 'Main', state: { index: 1, routes } }] };
+  },
+};

@@ -1,0 +1,15 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = { Inbox: undefined; Sites: undefined };
+
+/** `Home` is always at the bottom. A wide window shows it beside the route on top. */
+export type StackRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Conversation: { conversationId: string };
+  NewSite: undefined;
+  Site: { siteId: string };
+};
+
+export type DrawerRoutes = { Main: NavigatorScreenParams<StackRoutes> | undefined };
+
+export const navigationRef = createNavigationContainerRef<DrawerRoutes>();

@@ -1,0 +1,5 @@
+import { useOpenRouteParam } from './useOpenRouteParam';
+
+export function useOpenConversationId(): string | null {
+  return useOpenRouteParam('conversationId');
+}

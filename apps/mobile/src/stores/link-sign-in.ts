@@ -1,0 +1,49 @@
+import { create } from 'zustand';
+import { revokeTokens } from '../api/auth';
+import { sessionKeeper } from '../api/http';
+import type { SignInLink } from '../config/sign-in-link';
+import { useChosenServer } from './chosen-server';
+import { displacedBy, redeem, signIn, type Newcomer } from './sign-in';
+
+export type LinkStep =
+  | { name: 'other-server'; link: SignInLink }
+  | { name: 'working' }
+  | { name: 'other-user'; newcomer: Newcomer; currentEmail: string }
+  | { name: 'failed'; error: unknown; retry: () => void };
+
+/** How far an opened sign-in link has got. Null when there is none. */
+export const useLinkStep = create<{ step: LinkStep | null }>(() => ({ step: null }));
+
+/** Anyone can write a link, so a server is not contacted on a link's word alone. */
+export function receiveLink(link: SignInLink): void {
+  const known = sessionKeeper.store.getState().session?.server ?? useChosenServer.getState().server;
+  if (link.server === known) followLink(link);
+  else useLinkStep.setState({ step: { name: 'other-server', link } });
+}
+
+export function followLink({ server, token }: SignInLink): void {
+  advance(async () => {
+    const newcomer = await redeem(server, { token });
+    const current = displacedBy(newcomer);
+    if (current) return { name: 'other-user', newcomer, currentEmail: current.me.user.email };
+    await signIn(newcomer);
+    return null;
+  });
+}
+
+export function switchTo(newcomer: Newcomer): void {
+  advance(() => signIn(newcomer).then(() => null));
+}
+
+export function dismissLink(): void {
+  const { step } = useLinkStep.getState();
+  if (step?.name === 'other-user') revokeTokens(step.newcomer.session);
+  useLinkStep.setState({ step: null });
+}
+
+function advance(work: () => Promise<LinkStep | null>): void {
+  useLinkStep.setState({ step: { name: 'working' } });
+  void work()
+    .catch((error: unknown): LinkStep => ({ name: 'failed', error, retry: () => advance(work) }))
+    .then((step) => useLinkStep.setState({ step }));
+}
