@@ -1,6 +1,6 @@
 import { render } from 'preact';
 import { adoptStyles } from '../shared/adopt-styles';
-import type { StartChat } from '../shared/embed';
+import { ATTACHED_EVENT, type StartChat } from '../shared/embed';
 import { Chat } from './components/Chat';
 import { ConnectionContext } from './hooks/useConnection';
 import { connect, type Connection } from './io/connect';
@@ -35,6 +35,11 @@ export const startChat: StartChat = (embed, config, { root, frame, launcher }) =
   for (const type of ['keydown', 'keypress', 'keyup']) {
     container.addEventListener(type, (event) => event.stopPropagation());
   }
+  // A panel that has been out of the page has lost its scroll position, and is no longer modal.
+  root.addEventListener(ATTACHED_EVENT, () => {
+    render(null, container);
+    draw();
+  });
   connect(embed, (ready) => {
     connection = ready;
     draw();

@@ -1,6 +1,6 @@
 import type { BubbleTheme } from '@live-chat/protocol/bubble-theme';
 import { adoptStyles } from '../shared/adopt-styles';
-import type { Stage } from '../shared/embed';
+import { ATTACHED_EVENT, type Stage } from '../shared/embed';
 import { locale } from '../shared/locale';
 import css from './launcher.css';
 import { t } from './strings';
@@ -21,6 +21,7 @@ function keepInPage(host: HTMLElement): void {
     const page = document.firstElementChild;
     if (!page || host.isConnected) return;
     page.append(host);
+    host.shadowRoot?.dispatchEvent(new Event(ATTACHED_EVENT));
     observer.observe(page, { childList: true });
   }
   observer.observe(document, { childList: true });

@@ -16,6 +16,9 @@ export interface Stage {
   launcher: HTMLButtonElement;
 }
 
+/** Fired on the root when the loader has put the bubble back into a page that threw it out. */
+export const ATTACHED_EVENT = 'attached';
+
 export type OpenPanel = () => void;
 
 /** The chat file's one export. */
