@@ -1,5 +1,6 @@
 import { handoverAgent, type Agent } from './agent/agent';
 import { AGENT_TIMING, AgentRunner, type AgentTiming } from './agent/agent-runner';
+import { followAgentSwitch } from './agent/switch-off';
 import type { Context } from './context';
 import { conversationRoutes } from './conversations/routes';
 import { ConversationWriter } from './conversations/writer';
@@ -46,6 +47,7 @@ export async function startChat(
   serveTeam(context, namespaces, writer);
   serveVisitors(context, namespaces, writer, presence);
   followAccess(context, namespaces);
+  followAgentSwitch(context, writer);
 
   app.addHook('preClose', (done) => {
     namespaces.close();

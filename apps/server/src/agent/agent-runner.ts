@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { TYPING_EXPIRY_MS, type Conversation } from '@live-chat/protocol';
 import { siteStanding } from '../access/site-access';
@@ -68,6 +69,8 @@ export class AgentRunner {
     const run = new AbortController();
     const abort = (): void => run.abort();
     const deadline = setTimeout(abort, this.parts.timing.timeoutMs);
+    // Every run listens to this one signal, and the job queue bounds how many there are.
+    setMaxListeners(0, shutdown);
     shutdown.addEventListener('abort', abort);
     this.runs.set(turn.conversationId, run);
     try {

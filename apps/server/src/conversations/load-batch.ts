@@ -1,4 +1,4 @@
-import { siteStanding, type SiteStanding } from '../access/site-access';
+import { siteStandings } from '../access/site-access';
 import type { Tx } from '../db/database';
 import {
   countAgentReply,
@@ -22,12 +22,6 @@ function wanted<Need extends keyof Needs>(
     const value = needs?.[need];
     return value ? [[conversationId, value]] : [];
   });
-}
-
-async function siteStandings(tx: Tx, ids: string[], now: Date): Promise<Map<string, SiteStanding>> {
-  const m = new Map<string, SiteStanding>();
-  for (const id of ids) m.set(id, await siteStanding(tx, id, now));
-  return m;
 }
 
 /** Locks the conversations and reads what their changes need, in a few queries at any size. */

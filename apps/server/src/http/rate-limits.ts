@@ -14,4 +14,7 @@ export const RATE_LIMITS = {
   bubbleConfig: perMinute(600),
   visitorSession: perMinute(120),
   visitorDetails: perMinute(600),
+  /** These two count each kind of socket event from one person, whatever their address. */
+  visitorEvents: perMinute(300),
+  memberEvents: perMinute(3000),
 };

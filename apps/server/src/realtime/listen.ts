@@ -8,7 +8,9 @@ interface Listenable {
 }
 
 /** Each handler validates its input. One that writes does so before it awaits, to keep order. */
-export interface Handlers {
+interface Handlers {
+  /** Refuses the event if its sender is past the rate limit. */
+  throttle(event: keyof ClientEvents): void;
   send(input: unknown): Promise<Message>;
   typing(input: unknown): Promise<void>;
   seen(input: unknown): Promise<void>;
@@ -22,6 +24,7 @@ export function listen(socket: Listenable, log: Log, handlers: Handlers): void {
   const answer = async (parts: unknown[]): Promise<void> => {
     let ack: SendAck;
     try {
+      handlers.throttle('message:send');
       ack = { ok: true, message: await handlers.send(parts[0]) };
     } catch (error) {
       ack = { ok: false, error: toApiError(error, log).toJSON() };
@@ -31,6 +34,7 @@ export function listen(socket: Listenable, log: Log, handlers: Handlers): void {
   // Signals get no answer, so a refused one is dropped. `toApiError` logs a fault.
   const heed = async (signal: 'typing' | 'seen', input: unknown): Promise<void> => {
     try {
+      handlers.throttle(signal);
       await handlers[signal](input);
     } catch (error) {
       toApiError(error, log);

@@ -5,11 +5,13 @@ import type { Context } from '../context';
 import { seenByTeam } from '../conversations/seen';
 import { memberMessage } from '../conversations/send';
 import type { ConversationWriter } from '../conversations/writer';
+import { RATE_LIMITS } from '../http/rate-limits';
 import { authenticate } from '../identity/callers';
 import { admitting, listen } from './listen';
 import type { Namespaces, TeamIdentity, TeamSocket } from './namespaces';
 import { sessionRoom, siteRoom, userRoom } from './rooms';
 import { addressSchema, seenSchema, typingSchema } from './signals';
+import { createThrottle } from './throttle';
 import { TypingRelay } from './typing-relay';
 
 async function identify(context: Context, token: unknown): Promise<TeamIdentity> {
@@ -41,6 +43,7 @@ export function serveTeam(
   namespaces: Namespaces,
   writer: ConversationWriter,
 ): void {
+  const throttle = createThrottle(context, RATE_LIMITS.memberEvents);
   namespaces.team.use(admitting(context.log, (token) => identify(context, token)));
 
   namespaces.team.on('connection', (socket) => {
@@ -57,6 +60,7 @@ export function serveTeam(
     endWithToken(context, socket);
 
     listen(socket, context.log, {
+      throttle: (event) => throttle(userId, event),
       send: (input) =>
         writer.write(memberMessage(userId, address(input), messageInputSchema.parse(input))),
       seen: (input) =>

@@ -5,6 +5,7 @@ import { noSuchConversation } from '../conversations/draft';
 import { seenByVisitor } from '../conversations/seen';
 import { visitorMessage } from '../conversations/send';
 import type { ConversationWriter } from '../conversations/writer';
+import { RATE_LIMITS } from '../http/rate-limits';
 import { authenticate, type VisitorCaller } from '../identity/callers';
 import type { Presence } from '../visitors/presence';
 import { requireVisitor } from '../visitors/visitors';
@@ -12,6 +13,7 @@ import { admitting, listen } from './listen';
 import type { Namespaces } from './namespaces';
 import { visitorRoom } from './rooms';
 import { seenSchema, typingSchema } from './signals';
+import { createThrottle } from './throttle';
 import { TypingRelay } from './typing-relay';
 
 const optionalAddressSchema = z.object({ conversationId: idSchema.nullish() });
@@ -35,6 +37,7 @@ export function serveVisitors(
   writer: ConversationWriter,
   presence: Presence,
 ): void {
+  const throttle = createThrottle(context, RATE_LIMITS.visitorEvents);
   namespaces.visitors.use(admitting(context.log, (token) => identify(context, token)));
 
   namespaces.visitors.on('connection', (socket) => {
@@ -50,6 +53,7 @@ export function serveVisitors(
     presence.arrive(visitorId);
 
     listen(socket, context.log, {
+      throttle: (event) => throttle(visitorId, event),
       send: (input) => writer.write(visitorMessage(own(input), messageInputSchema.parse(input))),
       seen: (input) => writer.write(seenByVisitor(own(input), seenSchema.parse(input).seq)),
       typing: (input) => relay.signal(own(input), typingSchema.parse(input).active),

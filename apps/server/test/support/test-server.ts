@@ -47,6 +47,10 @@ export class TestServer extends ApiClient {
     return this.server.context;
   }
 
+  get writer(): RunningServer['writer'] {
+    return this.server.writer;
+  }
+
   /** Moves the server's clock forward. Timers are not affected. */
   advanceClock(ms: number): void {
     this.clock.aheadMs += ms;
