@@ -1,6 +1,6 @@
 import { LIMITS, type Attachment, type SignedLink } from '@live-chat/protocol';
 import type { Locator, Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import type { TestServer } from '../apps/server/test/support/test-server';
 import { button, offlineBanner, queuedMarks, test } from './composer/open-chat';
 import {
@@ -17,9 +17,12 @@ import { expect } from './support/fixtures';
 import type { ScriptedVisitor } from './support/scripted-visitor';
 
 async function attach(app: AppPage, kind: 'file' | 'photo', ...files: SampleFile[]) {
+  // From disk, because Playwright is slow to pass large buffers to a page.
+  const pathOf = ({ name }: SampleFile) => test.info().outputPath(name);
+  for (const file of files) await writeFile(pathOf(file), file.buffer);
   const chooser = app.page.waitForEvent('filechooser');
   await button(app, `Attach a ${kind}`).click();
-  await (await chooser).setFiles(files);
+  await (await chooser).setFiles(files.map(pathOf));
 }
 
 /** The conversation's attachments on the server, once there are this many. */

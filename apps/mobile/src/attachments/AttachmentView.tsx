@@ -55,7 +55,7 @@ function SentPicture({ attachment }: Props): ReactElement {
         style={dimWhenPressed}
       >
         <PictureFrame picture={attachment}>
-          <Image {...imageProps} alt="" style={StyleSheet.absoluteFill} />
+          <Image {...imageProps} accessibilityLabel="" style={StyleSheet.absoluteFill} />
           {hasFailed && (
             <View style={styles.failure}>
               <Icon name="image" color={colors.secondaryText} />

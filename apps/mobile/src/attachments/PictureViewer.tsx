@@ -50,7 +50,12 @@ export function PictureViewer({ attachment, onClose }: Props): ReactElement {
           )}
         </View>
         <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
-          <Image {...picture.imageProps} alt={name} contentFit="contain" style={styles.fill} />
+          <Image
+            {...picture.imageProps}
+            accessibilityLabel={name}
+            contentFit="contain"
+            style={styles.fill}
+          />
         </ScrollView>
       </View>
     </Modal>

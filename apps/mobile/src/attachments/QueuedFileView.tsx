@@ -38,5 +38,12 @@ function KeptPicture({ id, name }: { id: string; name: string }): ReactElement {
     void address.then(setUri);
     return () => void address.then((found) => found && deviceFiles.discard(found));
   }, [id]);
-  return <Image source={uri} alt={name} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      source={uri}
+      accessibilityLabel={name}
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -46,7 +46,7 @@ export function TrayStrip({ files, onRemove }: Props): ReactElement | null {
       return <ActivityIndicator aria-hidden color={colors.faintText} style={styles.thumbnail} />;
     }
     if (width === undefined) return undefined;
-    return <Image source={uri} alt="" cachePolicy="none" style={styles.thumbnail} />;
+    return <Image source={uri} accessibilityLabel="" cachePolicy="none" style={styles.thumbnail} />;
   }
 }
 
