@@ -37,10 +37,11 @@ export function claimJobs(db: Db, { kinds, limit, now, leaseEnd }: Claim): Promi
           .select('job.id')
           .where('job.runAt', '<=', now)
           .where('job.kind', 'in', kinds)
-          .where(({ not, exists, selectFrom }) =>
-            not(
-              exists(
-                selectFrom('jobs as twin')
+          .where((eb) =>
+            eb.not(
+              eb.exists(
+                eb
+                  .selectFrom('jobs as twin')
                   .select('twin.id')
                   .whereRef('twin.dedupeKey', '=', 'job.dedupeKey')
                   .whereRef('twin.attempts', '>', 'job.attempts'),

@@ -47,18 +47,18 @@ export function discardRestOfBody({ raw }: FastifyRequest): Promise<void> {
 }
 
 /** React Native percent-encodes a part's file name, so a `name` field may come before the file. */
-function givenName({ fields: { name }, filename }: MultipartFile): string {
+function givenName({ fields: { name }, filename }: MultipartFile): string | undefined {
   if (name && 'value' in name && typeof name.value === 'string') return name.value;
-  return filename || '';
+  return filename;
 }
 
 /** Drops folders, and the invisible characters that can disguise an extension. */
-function displayName(given: string): string {
+function displayName(given = ''): string {
   const base = given.split(/[/\\]/).at(-1) ?? '';
   const name = base.replace(/[\p{Cc}\p{Bidi_Control}\p{Surrogate}]/gu, '').trim() || 'file';
-  const characters = [...name];
+  const characters = Array.from(name);
   if (characters.length <= MAX_NAME_LENGTH) return name;
-  const extension = [...extname(name)].slice(0, MAX_EXTENSION_LENGTH);
+  const extension = Array.from(extname(name)).slice(0, MAX_EXTENSION_LENGTH);
   return [...characters.slice(0, MAX_NAME_LENGTH - extension.length), ...extension].join('');
 }
 
