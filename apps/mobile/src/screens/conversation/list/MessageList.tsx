@@ -1,21 +1,20 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
 import { HistoryEdge } from './HistoryEdge';
 import { JumpButton } from './JumpButton';
+import { lowestOnScreen } from './lowest-on-screen';
 import { restoreReadingOrder } from './reading-order';
-import type { Row } from './rows';
+import { firstUnreadIndex, type Row } from './rows';
 import { RowView } from './RowView';
 import { useFollowLatest } from './useFollowLatest';
 import type { History } from './useHistory';
+import { useReadingPlace } from './useReadingPlace';
 import { useRows } from './useRows';
-import { useSeenReports } from './useSeenReports';
-import { measureViewport } from './viewport';
 
 const LOAD_OLDER_WITHIN_SCREENS = 2;
-const OFFER_JUMP_AFTER_SCREENS = 0.5;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 /** On the web, "on-drag" would blur the composer each time the list follows a message. */
 const KEYBOARD_DISMISS = Platform.select({ ios: 'interactive', default: 'none' } as const);
@@ -36,23 +35,26 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
   const [showsOriginals, setShowsOriginals] = useState(false);
   const hasOlder = older !== 'none';
   const rows = useRows(conversationId, { messages, hasOlder, unreadAfter, showsOriginals });
-  const unreadIndex = rows.findIndex(({ kind }) => kind === 'unread');
+  const openingIndex = firstUnreadIndex(rows, unreadAfter);
 
   const list = useRef<FlashListRef<Row>>(null);
-  const { isFollowing, follow, trackScroll, trackLayout } = useFollowLatest(list, unreadIndex < 0);
-  const reportSeen = useSeenReports(conversationId);
-  const reachedSeq = useRef(0);
-  /** How far the reader has been, while they are away from the end. */
-  const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
+  const { isFollowing, follow, trackScroll, trackLayout } = useFollowLatest(
+    list,
+    openingIndex === undefined,
+  );
+  const { leftAtSeq, moveTo } = useReadingPlace(
+    conversationId,
+    messages.at(-1)?.seq ?? 0,
+    isFollowing,
+  );
 
-  const survey = (): void => {
-    if (!list.current) return;
-    const { screensAbove, screensBelow, lowestSeq } = measureViewport(list.current);
-    reportSeen(lowestSeq);
-    reachedSeq.current = Math.max(reachedSeq.current, lowestSeq);
-    const hasMissed = reachedSeq.current < (messages.at(-1)?.seq ?? 0);
-    const isAway = !isFollowing.current && (hasMissed || screensBelow > OFFER_JUMP_AFTER_SCREENS);
-    setLeftAtSeq(isAway ? reachedSeq.current : null);
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const screensAbove = contentOffset.y / layoutMeasurement.height;
+    const screensFromEnd = contentSize.height / layoutMeasurement.height - screensAbove - 1;
+    noteScroll();
+    trackScroll(nativeEvent);
+    if (list.current) moveTo({ lowestSeq: lowestOnScreen(list.current), screensFromEnd });
     if (older === 'available' && screensAbove < LOAD_OLDER_WITHIN_SCREENS) loadOlder();
   };
 
@@ -87,19 +89,14 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
         getItemType={typeOf}
         renderItem={renderRow}
         ListHeaderComponent={edge}
-        initialScrollIndex={unreadIndex < 0 ? undefined : unreadIndex}
+        initialScrollIndex={openingIndex}
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS}
-        onScroll={({ nativeEvent }) => {
-          noteScroll();
-          trackScroll(nativeEvent);
-          survey();
-        }}
+        onScroll={onScroll}
         onCommitLayoutEffect={() => {
           if (list.current) restoreReadingOrder(list.current);
           trackLayout();
-          survey();
         }}
       />
       {leftAtSeq !== null && (

@@ -1,7 +1,7 @@
 import type { Message } from '@live-chat/protocol';
 import type { OutboxEntry } from '@live-chat/sync';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { ChangeRow, MessageRow, Row, RowSource } from './rows';
+import { isUnread, type ChangeRow, type MessageRow, type Row, type RowSource } from './rows';
 
 const GROUP_GAP_MS = 5 * 60_000;
 
@@ -16,15 +16,17 @@ interface Moment {
  */
 export function buildRows(source: RowSource): Row[] {
   const rows: Row[] = [];
+  const cutAt = source.hasOlder ? source.messages[0] : undefined;
+  let day = cutAt ? momentOf(cutAt).day : -Infinity;
   let { unreadAfter } = source;
-  let day = source.hasOlder && source.messages[0] ? momentOf(source.messages[0]).day : -Infinity;
+  if (cutAt && cutAt.seq > (unreadAfter ?? 0) + 1) unreadAfter = null;
   let lastTime = 0;
 
   const add = (row: MessageRow | ChangeRow, moment: Moment): void => {
     // Only forwards: a reply queued under a slow clock must not bring yesterday back.
     if (moment.day > day) rows.push({ kind: 'day', key: `day:${moment.day}`, day: moment.day });
     day = Math.max(day, moment.day);
-    if (unreadAfter !== null && row.stored?.sender === 'visitor' && row.stored.seq > unreadAfter) {
+    if (unreadAfter !== null && isUnread(row, unreadAfter)) {
       rows.push({ kind: 'unread', key: 'unread' });
       unreadAfter = null;
     }

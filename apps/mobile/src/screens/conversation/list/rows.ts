@@ -51,3 +51,17 @@ export interface RowSource {
 export function seqOf(row: Row | undefined): number | undefined {
   return row && 'stored' in row ? row.stored?.seq : undefined;
 }
+
+/** The "new" line or, if that lies further back than is loaded, the oldest unread message. */
+export function firstUnreadIndex(
+  rows: readonly Row[],
+  unreadAfter: number | null,
+): number | undefined {
+  if (unreadAfter === null) return undefined;
+  const index = rows.findIndex((row) => row.kind === 'unread' || isUnread(row, unreadAfter));
+  return index < 0 ? undefined : index;
+}
+
+export function isUnread(row: Row, unreadAfter: number): boolean {
+  return row.kind === 'message' && row.author === 'visitor' && (seqOf(row) ?? 0) > unreadAfter;
+}

@@ -50,7 +50,8 @@ export function useFollowLatest(
       getFirstItemOffset() + getChildContainerDimensions().height - getWindowSize().height;
     const hasMoved = end !== laidOutEnd.current;
     laidOutEnd.current = end;
-    if (end - list.current.getAbsoluteLastScrollOffset() <= END_SLACK) isFollowing.current = true;
+    // Content that fits never scrolls, so no event will say that it is at its end.
+    if (end <= END_SLACK) isFollowing.current = true;
     if (hasMoved && isFollowing.current) follow();
   }, [list, follow]);
 

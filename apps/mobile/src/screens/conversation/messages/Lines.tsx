@@ -56,7 +56,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingTop: space.xxs,
+    paddingTop: space.xs,
     paddingBottom: space.md,
   },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },

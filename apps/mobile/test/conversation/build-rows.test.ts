@@ -1,0 +1,162 @@
+import type { Message } from '@live-chat/protocol';
+import type { OutboxEntry } from '@live-chat/sync';
+import { buildRows, reuseRows } from '../../src/screens/conversation/list/build-rows';
+import type { RowSource } from '../../src/screens/conversation/list/rows';
+import { aMessage as entry } from '../support/records';
+
+const NOON = Date.parse(entry(1).createdAt);
+const DAY = 24 * 60 * 60_000;
+const at = (time: number) => ({ createdAt: new Date(time).toISOString() });
+const reply = (seq: number, fields: Partial<Message> = {}) =>
+  entry(seq, { sender: 'member', memberId: 'me', ...fields });
+
+const unsent = (clientId: string, fields: Partial<OutboxEntry> = {}): OutboxEntry => ({
+  clientId,
+  conversationId: 'lucia',
+  text: clientId,
+  file: null,
+  uploadKey: null,
+  position: 1,
+  failure: null,
+  ...at(NOON),
+  ...fields,
+});
+
+const rowsOf = (source: Partial<RowSource>) =>
+  buildRows({
+    messages: [],
+    queued: [],
+    hasOlder: false,
+    unreadAfter: null,
+    seenByVisitorSeq: 0,
+    userId: 'me',
+    locale: 'en',
+    showsOriginals: false,
+    isOffline: false,
+    ...source,
+  });
+
+const outline = (source: Partial<RowSource>) =>
+  rowsOf(source).map((row) => (row.kind === 'message' ? row.text : row.kind));
+const messageRows = (source: Partial<RowSource>) =>
+  rowsOf(source).filter((row) => row.kind === 'message');
+const captions = (source: Partial<RowSource>) =>
+  messageRows(source).map((row) => (row.endsGroup ? (row.delivery ?? 'time') : '-'));
+
+test('draws a line for each day, and "new" above the visitor’s first unread message', () => {
+  const messages = [entry(1, at(NOON - DAY)), reply(2), entry(3), entry(4)];
+  expect(outline({ messages, unreadAfter: 1 })).toEqual([
+    'day',
+    'line 1',
+    'day',
+    'line 2',
+    'unread',
+    'line 3',
+    'line 4',
+    'end',
+  ]);
+});
+
+test('draws no "new" line while the first unread message may be further back', () => {
+  const source = { messages: [entry(5)], hasOlder: true };
+  expect(outline({ ...source, unreadAfter: 2 })).toEqual(['line 5', 'end']);
+  expect(outline({ ...source, unreadAfter: 4 })).toEqual(['unread', 'line 5', 'end']);
+});
+
+test('shows every change of state but the ordinary opening', () => {
+  const change = (seq: number, stateChange: Message['stateChange']) =>
+    entry(seq, { sender: 'system', stateChange });
+  const messages = [
+    change(1, { from: null, to: 'agent', reason: null }),
+    entry(2),
+    change(3, { from: 'agent', to: 'needs_human', reason: 'asked_for_person' }),
+  ];
+  expect(outline({ messages })).toEqual(['day', 'line 2', 'change', 'end']);
+});
+
+test('groups one author’s messages until five minutes pass', () => {
+  const messages = [entry(1), entry(2), entry(3, at(NOON + 6 * 60_000))];
+  expect(captions({ messages })).toEqual(['-', 'time', 'time']);
+});
+
+test('ends a group where its caption would stop being true', () => {
+  const messages = [
+    reply(1),
+    reply(2),
+    reply(3, { emailedAt: at(NOON).createdAt }),
+    reply(4),
+    reply(5, { memberId: 'tom' }),
+    reply(6, { memberId: 'ana' }),
+  ];
+  expect(captions({ messages, seenByVisitorSeq: 2 })).toEqual([
+    '-',
+    'seen',
+    'sent',
+    'sent',
+    'sent',
+    'sent',
+  ]);
+});
+
+test('gives each failed reply its own caption', () => {
+  const failure = 'site_read_only';
+  const queued = [unsent('a', { failure }), unsent('b', { failure }), unsent('c'), unsent('d')];
+  expect(captions({ queued })).toEqual(['failed', 'failed', '-', 'queued']);
+});
+
+test('parts sent from queued replies only while offline', () => {
+  const source = { messages: [reply(1)], queued: [unsent('a')] };
+  expect(captions(source)).toEqual(['-', 'queued']);
+  expect(captions({ ...source, isOffline: true })).toEqual(['sent', 'queued']);
+});
+
+test('keeps one row under one key as a reply passes from the queue to the thread', () => {
+  const queued = [unsent('a')];
+  const messages = [reply(1, { clientId: 'a' })];
+  const keys = (source: Partial<RowSource>) => messageRows(source).map(({ key }) => key);
+  expect([keys({ queued }), keys({ queued, messages }), keys({ messages })]).toEqual([
+    ['a'],
+    ['a'],
+    ['a'],
+  ]);
+});
+
+test('does not take someone else’s message with the same client id for a queued reply', () => {
+  const rows = messageRows({ messages: [entry(1, { clientId: 'a' })], queued: [unsent('a')] });
+  expect(new Set(rows.map(({ key }) => key)).size).toBe(2);
+});
+
+test('puts a reply queued under a slow clock last, with no line for yesterday', () => {
+  const source = { messages: [entry(1)], queued: [unsent('a', at(NOON - DAY))] };
+  expect(outline(source)).toEqual(['day', 'line 1', 'a', 'end']);
+});
+
+test('shows the reader’s translation, and the original on request or where it failed', () => {
+  const messages = [
+    entry(1, { text: 'Hola', translations: { en: 'Hello', fr: 'Salut' } }),
+    entry(2, { text: 'Vale', translations: { en: null } }),
+    reply(3, { text: 'Claro', translations: { en: 'Sure' } }),
+  ];
+  const shown = (source: Partial<RowSource>) =>
+    messageRows({ messages, ...source }).map((row) => `${row.text} ${row.translation}`);
+  expect(shown({})).toEqual(['Hello shown', 'Vale failed', 'Claro none']);
+  expect(shown({ locale: 'fr' })).toEqual(['Salut shown', 'Vale none', 'Claro none']);
+  expect(shown({ showsOriginals: true })[0]).toBe('Hola hidden');
+});
+
+test('leaves the rows already shown as they were when history arrives', () => {
+  const messages = [entry(1), entry(2), entry(3), entry(4)];
+  const before = rowsOf({ messages: messages.slice(2), hasOlder: true });
+  expect(rowsOf({ messages }).slice(-before.length)).toEqual(before);
+});
+
+test('makes new objects only for the rows that a message changes', () => {
+  const messages = Array.from({ length: 5000 }, (_, index) => entry(index + 1));
+  const before = rowsOf({ messages });
+  const after = reuseRows(before, rowsOf({ messages: [...messages, reply(5001)] }));
+  const held = new Set(before);
+  expect(after.filter((row) => !held.has(row)).map(({ key }) => key)).toEqual([
+    'client-5001',
+    'end',
+  ]);
+});
