@@ -31,7 +31,7 @@ function clientIdOf({ conversationId, seq }: Turn): string {
   return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-export function reasonAgentCannot(standing: Exclude<AgentStanding, 'ready'>): HandoverReason {
+function reasonAgentCannot(standing: Exclude<AgentStanding, 'ready'>): HandoverReason {
   return standing === 'agent_quota_spent' ? 'quota_spent' : 'agent_off';
 }
 

@@ -13,13 +13,21 @@ export interface TeamIdentity extends UserCaller {
 }
 
 export type TeamSocket = Socket<UncheckedEvents, TeamEvents, DefaultEventsMap, TeamIdentity>;
-export type VisitorSocket = Socket<UncheckedEvents, VisitorEvents, DefaultEventsMap, VisitorCaller>;
 
 export interface Namespaces {
   team: Namespace<UncheckedEvents, TeamEvents, DefaultEventsMap, TeamIdentity>;
   visitors: Namespace<UncheckedEvents, VisitorEvents, DefaultEventsMap, VisitorCaller>;
   /** Drops every connection in a way that makes clients come back, and takes no more. */
   close(): void;
+}
+
+/** A commit sends a client several packets. Corked, they cost one system call and not one each. */
+function gatherWrites(connection: Socket['conn']): void {
+  const stream = connection.request.socket;
+  connection.on('flush', () => {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  });
 }
 
 export function openNamespaces(app: App): Namespaces {
@@ -30,9 +38,10 @@ export function openNamespaces(app: App): Namespaces {
     cors: { origin: '*' },
     allowRequest: (_request, decide) => decide(null, isOpen),
   });
+  io.engine.on('connection', gatherWrites);
   return {
-    team: io.of('/'),
-    visitors: io.of('/visitor'),
+    team: io.of('/') as Namespaces['team'],
+    visitors: io.of('/visitor') as Namespaces['visitors'],
     close() {
       isOpen = false;
       io.engine.close();
