@@ -4,6 +4,9 @@ import { iconPaths, type IconName } from './icon-paths';
 
 export type { IconName };
 
+/** On the web, long text beside an icon would otherwise squeeze it. */
+const RIGID = { flexShrink: 0 };
+
 interface IconProps {
   name: IconName;
   color: string;
@@ -13,7 +16,7 @@ interface IconProps {
 /** Decoration only: the control or text beside an icon carries its meaning for screen readers. */
 export function Icon({ name, color, size = 22 }: IconProps): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={RIGID} aria-hidden>
       <Path
         d={iconPaths[name].join('')}
         fill="none"

@@ -223,7 +223,7 @@ export const inboxStrings = defineStrings({
       unread: { one: '%{count} ungelesen', other: '%{count} ungelesen' },
     },
     row: {
-      you: 'Sie:',
+      you: 'Du:',
       agent: 'Agent:',
       teammate: '%{name}:',
       draft: 'Entwurf:',
@@ -243,8 +243,8 @@ export const inboxStrings = defineStrings({
     age: { now: 'jetzt', minutes: '%{minutes} Min.', hours: '%{hours} Std.' },
     empty: {
       all: {
-        title: 'Noch keine Gespräche — installieren Sie Ihre Chatblase',
-        body: 'Eine Zeile auf Ihrer Website genügt, und Nachrichten von Besuchern kommen hier an.',
+        title: 'Noch keine Gespräche — installiere deine Chatblase',
+        body: 'Eine Zeile auf deiner Website genügt, und Nachrichten von Besuchern kommen hier an.',
       },
       unread: {
         title: 'Alles gelesen',
@@ -256,7 +256,7 @@ export const inboxStrings = defineStrings({
       },
       offline: {
         title: 'Auf diesem Gerät ist nichts gespeichert',
-        body: 'Diese Liste lädt, sobald Sie wieder online sind.',
+        body: 'Diese Liste lädt, sobald du wieder online bist.',
       },
       install: 'Installieren',
     },
@@ -268,19 +268,18 @@ export const inboxStrings = defineStrings({
       },
       review: 'Ansehen',
       title: 'Nicht gesendete Antworten',
-      reason:
-        'Sie haben keinen Zugriff mehr auf diese Gespräche. Kopieren Sie, was Sie behalten möchten.',
+      reason: 'Du hast keinen Zugriff mehr auf diese Gespräche. Kopiere, was du behalten möchtest.',
       discard: 'Verwerfen',
     },
     alerts: {
       channel: 'Nachrichten von Besuchern',
-      ask: 'Erfahren Sie, wenn ein Besucher schreibt.',
+      ask: 'Erfahre, wenn ein Besucher schreibt.',
       turnOn: 'Einschalten',
       denied: 'Mitteilungen sind aus.',
       settings: 'Einstellungen',
       browserTitle: 'Mitteilungen erlauben',
       browserSteps:
-        'Ihr Browser blockiert Mitteilungen dieser Website. Wählen Sie das Symbol links neben der Adresse, öffnen Sie die Website-Einstellungen und erlauben Sie Benachrichtigungen.',
+        'Dein Browser blockiert Mitteilungen dieser Website. Wähle das Symbol links neben der Adresse, öffne die Website-Einstellungen und erlaube Benachrichtigungen.',
     },
   },
   it: {

@@ -28,7 +28,7 @@ export function InboxList({ isRefreshing, onRefresh }: Props): ReactElement {
   const isOnline = useStore(link.store, ({ online }) => online);
   const openId = useOpenConversationId();
   const list = useRef<FlashListRef<string>>(null);
-  const { tabStop, onRowFocus, onViewableItemsChanged } = useRowFocus(ids, list);
+  const { tabStop, onRowFocus, ...focusListeners } = useRowFocus(ids, list);
 
   const renderRow = useCallback(
     ({ item: id }: { item: string }) => (
@@ -42,6 +42,11 @@ export function InboxList({ isRefreshing, onRefresh }: Props): ReactElement {
     [openId, tabStop, onRowFocus],
   );
 
+  // A hidden list has no height and is always at its end: it would page through everything.
+  function loadMore(): void {
+    if (list.current?.getWindowSize().height) void inbox.loadMore();
+  }
+
   return (
     <FlashList
       ref={list}
@@ -51,8 +56,8 @@ export function InboxList({ isRefreshing, onRefresh }: Props): ReactElement {
       renderItem={renderRow}
       maintainVisibleContentPosition={NO_ANCHORING}
       contentContainerStyle={ids.length === 0 ? FILL : undefined}
-      onViewableItemsChanged={onViewableItemsChanged}
-      onEndReached={() => void inbox.loadMore()}
+      {...focusListeners}
+      onEndReached={loadMore}
       onEndReachedThreshold={1}
       ListEmptyComponent={EmptyInbox}
       ListFooterComponent={hasMore && isOnline && status !== 'failed' ? Spinner : null}

@@ -46,24 +46,12 @@ export const InboxRow = memo(function InboxRow(props: Props): ReactElement | nul
   const isUnread = unreadForTeam > 0;
   // Offline, we cannot know who is still there.
   const isOnline = visitor.online && !isOffline;
-  const spoken = [
-    name,
-    isUnread && t('inbox.row.unread', { count: unreadForTeam }),
-    state === 'needs_human' && t('inbox.row.needsHuman'),
-    state === 'closed' && t('inbox.row.closed'),
-    `${preview.prefix ?? ''} ${preview.text}`.trim(),
-    preview.iconLabel,
-    age,
-    siteName,
-    isOnline && t('inbox.row.online'),
-  ];
 
   return (
     <Pressable
       role="button"
       id={rowElementId(conversationId)}
       testID="inbox-row"
-      aria-label={spoken.filter(Boolean).join(', ')}
       aria-current={isOpen}
       tabIndex={tabIndex}
       onFocus={() => onFocus?.(conversationId)}
@@ -71,7 +59,6 @@ export const InboxRow = memo(function InboxRow(props: Props): ReactElement | nul
       style={({ pressed }) => [styles.row, (isOpen || pressed) && styles.selected]}
     >
       {isOpen && <View style={styles.openMark} />}
-      <VisitorAvatar initials={visitorInitials(visitor)} isOnline={isOnline} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text weight={isUnread ? 'semibold' : 'regular'} numberOfLines={1} style={styles.grow}>
@@ -83,7 +70,13 @@ export const InboxRow = memo(function InboxRow(props: Props): ReactElement | nul
         </View>
         <View style={styles.line}>
           <PreviewLine preview={preview} isUnread={isUnread} />
-          {isUnread && <View style={styles.unreadDot} />}
+          {isUnread && (
+            <View
+              role="img"
+              aria-label={t('inbox.row.unread', { count: unreadForTeam })}
+              style={styles.unreadDot}
+            />
+          )}
         </View>
         <View style={styles.line}>
           <Text
@@ -108,13 +101,15 @@ export const InboxRow = memo(function InboxRow(props: Props): ReactElement | nul
           )}
         </View>
       </View>
+      <VisitorAvatar initials={visitorInitials(visitor)} isOnline={isOnline} />
     </Pressable>
   );
 });
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   row: {
-    flexDirection: 'row',
+    // The avatar comes last, so that a screen reader starts with the name.
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,

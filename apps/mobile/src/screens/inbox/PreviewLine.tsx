@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme';
@@ -16,7 +16,11 @@ export function PreviewLine({ preview, isUnread }: Props): ReactElement {
   const iconColor = prefixTone === 'error' ? colors.errorText : colors.secondaryText;
   return (
     <>
-      {icon && <Icon name={icon} size={16} color={iconColor} />}
+      {icon && (
+        <View role={preview.iconLabel ? 'img' : undefined} aria-label={preview.iconLabel}>
+          <Icon name={icon} size={16} color={iconColor} />
+        </View>
+      )}
       <Text variant="small" tone={tone} numberOfLines={1} style={styles.words}>
         {prefix && (
           <Text variant="small" tone={prefixTone ?? tone}>

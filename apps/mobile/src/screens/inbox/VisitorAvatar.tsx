@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useStrings } from '../../i18n';
 import { makeStyles } from '../../theme';
 
 interface Props {
@@ -9,13 +10,20 @@ interface Props {
 }
 
 export function VisitorAvatar({ initials, isOnline }: Props): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.disc}>
-      <Text variant="small" weight="semibold" tone="secondary" maxFontSizeMultiplier={1.3}>
+    <View style={styles.disc}>
+      <Text
+        aria-hidden
+        variant="small"
+        weight="semibold"
+        tone="secondary"
+        maxFontSizeMultiplier={1.3}
+      >
         {initials}
       </Text>
-      {isOnline && <View style={styles.presence} />}
+      {isOnline && <View role="img" aria-label={t('inbox.row.online')} style={styles.presence} />}
     </View>
   );
 }

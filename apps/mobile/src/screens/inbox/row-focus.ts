@@ -7,6 +7,7 @@ export interface RowFocus {
   /** The one row that Tab stops at. Unset where the platform moves focus itself. */
   tabStop?: string;
   onRowFocus?: (conversationId: string) => void;
+  onCommitLayoutEffect?: () => void;
   onViewableItemsChanged?: (info: { viewableItems: ViewToken<string>[] }) => void;
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { rowElementId, type RowFocus, type RowListRef } from './row-focus';
 
 const DESTINATIONS: Record<string, (index: number, last: number) => number> = {
@@ -17,6 +17,17 @@ const rowElement = (id: string): HTMLElement | null => document.getElementById(r
 export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus {
   const [current, setCurrent] = useState<string>();
 
+  const wanted = useRef<string>(undefined);
+
+  // A distant row can be focused only once the list has drawn it.
+  const focusWanted = useCallback(() => {
+    const row = wanted.current && rowElement(wanted.current);
+    if (!row) return;
+    wanted.current = undefined;
+    row.focus({ preventScroll: true });
+    row.scrollIntoView({ block: 'nearest' });
+  }, []);
+
   const moveFocus = useEffectEvent(async (event: KeyboardEvent): Promise<void> => {
     const destination = DESTINATIONS[event.key];
     if (!destination || event.altKey || event.metaKey || event.ctrlKey) return;
@@ -27,8 +38,8 @@ export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus 
     const id = ids[index];
     if (id === undefined) return;
     if (!rowElement(id)) await list.current?.scrollToIndex({ index });
-    rowElement(id)?.focus({ preventScroll: true });
-    rowElement(id)?.scrollIntoView({ block: 'nearest' });
+    wanted.current = id;
+    focusWanted();
   });
 
   useEffect(() => {
@@ -47,5 +58,10 @@ export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus 
   );
 
   const tabStop = current !== undefined && ids.includes(current) ? current : ids[0];
-  return { tabStop, onRowFocus: setCurrent, onViewableItemsChanged };
+  return {
+    tabStop,
+    onRowFocus: setCurrent,
+    onViewableItemsChanged,
+    onCommitLayoutEffect: focusWanted,
+  };
 }

@@ -1,0 +1,144 @@
+import { act, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { AppState, Platform } from 'react-native';
+import { openConversation } from '../../src/navigation/actions';
+import { useOpenConversationId } from '../../src/navigation/useOpenConversationId';
+import { useVisitorAlerts } from '../../src/notifications/useVisitorAlerts';
+import { renderSignedIn } from '../support/render';
+import { change, chatWith, emit, setReachable, store, write } from './chats';
+
+jest.mock('../../src/navigation/actions');
+jest.mock('../../src/navigation/useOpenConversationId');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(() => ({ granted: true })),
+  getPresentedNotificationsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+function Alerts() {
+  useVisitorAlerts();
+  return null;
+}
+
+const start = (conversations = []) => renderSignedIn(<Alerts />, { conversations });
+const requests = () =>
+  Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+const bodies = () => requests().map(({ content }) => content.body);
+const tapOn = (conversationId) => ({
+  notification: { request: { content: { data: { conversationId } } } },
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  useOpenConversationId.mockReturnValue(null);
+  Notifications.getPresentedNotificationsAsync.mockImplementation(async () =>
+    requests().map((request) => ({ request })),
+  );
+});
+
+test("a visitor's first message raises a notification that shows in the foreground", async () => {
+  await write(await start(), 'Ana', 'hi');
+  expect(requests()).toEqual([
+    {
+      identifier: 'Ana/1',
+      content: {
+        title: 'Ana · Linen & Co',
+        body: 'hi',
+        sound: true,
+        data: { conversationId: 'Ana' },
+      },
+      trigger: Platform.OS === 'android' ? { channelId: 'visitor-messages' } : null,
+    },
+  ]);
+  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+});
+
+test('Android alone gets a channel, before any message', async () => {
+  await start();
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
+    Platform.OS === 'android'
+      ? [['visitor-messages', { name: 'Visitor messages', importance: 6 }]]
+      : [],
+  );
+});
+
+test('each visitor message raises one, however often it is delivered; replies raise none', async () => {
+  const app = await start([chatWith('Ana')]);
+  const { message } = await write(app, 'Ana', 'one');
+  await write(app, 'Ana', 'two');
+  await emit(app, 'message:new', message);
+  await write(app, 'Ana', 'answer', 'agent');
+  await write(app, 'Ana', 'reply', 'member');
+  await setReachable(app, false);
+  await setReachable(app, true);
+  expect(bodies()).toEqual(['one', 'two']);
+});
+
+test.each([
+  ['active', ['from Ben']],
+  ['background', ['from Ana', 'from Ben']],
+])("with Ana's thread open and the app %s, it raises %j", async (state, expected) => {
+  AppState.currentState = state;
+  useOpenConversationId.mockReturnValue('Ana');
+  const app = await start([chatWith('Ana')]);
+  await write(app, 'Ana', 'from Ana');
+  await write(app, 'Ben', 'from Ben');
+  expect(bodies()).toEqual(expected);
+});
+
+test('messages missed while offline are announced; those from before the start are not', async () => {
+  const app = await start([chatWith('Old', { unreadForTeam: 1 }), chatWith('Ana')]);
+  await setReachable(app, false);
+  store(app, 'Ana', 'missed');
+  store(app, 'Ben', 'question');
+  store(app, 'Ben', 'answer', 'agent');
+  await setReachable(app, true);
+  await waitFor(() => expect(bodies().sort()).toEqual(['1 unread message', 'missed']));
+  await write(app, 'Ana', 'live');
+  expect(bodies()).toHaveLength(3);
+});
+
+test('without permission nothing is raised', async () => {
+  const app = await start([chatWith('Ana')]);
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
+  await write(app, 'Ana', 'hi');
+  expect(requests()).toEqual([]);
+});
+
+test('a tap opens its thread, also the tap that started the app', async () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn('Ana'));
+  await start();
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  const [[listener]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+  act(() => listener(tapOn('Ben')));
+  expect(openConversation.mock.calls).toEqual([['Ana'], ['Ben']]);
+});
+
+test('reading, on any device, lowers the badge and withdraws that thread’s notifications', async () => {
+  const app = await start();
+  await write(app, 'Ana', 'hi');
+  await write(app, 'Ben', 'hi');
+  await waitFor(() => expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(2));
+  await emit(app, 'conversation:update', change(app, 'Ana', { unreadForTeam: 0 }));
+  await waitFor(() => expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(1));
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['Ana/1']]);
+});
+
+test('signing out clears the badge and the notifications, and raises no more', async () => {
+  const app = await start([chatWith('Old', { unreadForTeam: 1 })]);
+  await write(app, 'Ana', 'before');
+  app.unmount();
+  await write(app, 'Ana', 'after');
+  expect(bodies()).toEqual(['before']);
+  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('Ana/1');
+});
