@@ -32,6 +32,8 @@ test('with A open, a tap on the notification for B opens B, and Back leads to th
   await app.openConversation('From Ana');
   await ana.send('Ana again');
   await expect(app.message('Ana again')).toBeVisible();
+  // Reading a thread withdraws its notification.
+  await expect.poll(() => tray.openCount()).toBe(0);
   await ben.send('From Ben');
   await expect
     .poll(() => tray.raised())
