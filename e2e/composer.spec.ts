@@ -154,9 +154,9 @@ test('the icons fold behind one button when the text needs their room', async ({
 
 test('the ring cycles on focus, and is still under reduced motion', async ({ app, page }) => {
   const ringAnimations = () =>
-    app.replyBox.evaluate((box) => box.parentElement?.getAnimations().length);
+    app.replyBox.evaluate((box) => box.parentElement?.getAnimations({ subtree: true }).length);
   await app.replyBox.click();
-  await expect.poll(ringAnimations).toBe(1);
+  await expect.poll(ringAnimations).toBe(2);
 
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();

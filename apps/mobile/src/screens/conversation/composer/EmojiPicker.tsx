@@ -6,8 +6,8 @@ import { makeStyles } from '../../../theme';
 
 /** Two rows that scroll sideways, to leave the thread its room above an open keyboard. */
 const ROWS = [
-  '😊 🙂 😀 😂 😉 😍 🤔 😅 😕 😢 😮 😎 🥳 🤗 😴',
-  '👍 👋 🙏 ❤️ 🎉 ✅ 📦 🚚 🎁 ⭐ ✨ 👏 👌 🔥 ⏰',
+  '😊 🙂 😀 😂 😉 😍 🤔 😅 😕 😢 😮 😎 🥳 🤗',
+  '👍 👋 🙏 ❤️ 🎉 ✅ 📦 🚚 🎁 ⭐ ✨ 👏 👌 🔥',
 ].map((row) => row.split(' '));
 
 export function EmojiPicker({ onPick }: { onPick: (emoji: string) => void }): ReactElement {
@@ -47,7 +47,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   rows: { padding: space.xs },
   row: { flexDirection: 'row' },
   key: {
-    width: size.touch,
+    // A column is cut off at common phone widths, which shows that the rows scroll.
+    width: size.touch + 3,
     height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,23 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
-import { makeStyles, useTheme, type Theme } from '../../../theme';
+import { makeStyles, useTheme } from '../../../theme';
 
 export const RING_WIDTH = 2;
 
-/** Keyframes run off the JavaScript thread, so the ring costs typing nothing. */
-function accentCycle({ accent, urgent, presence }: Theme['colors']): CSSStyle<ViewStyle> {
+/** Only opacity is animated, which a browser also does away from its main thread. */
+function fade(keyframes: Record<string, { opacity: number }>): CSSStyle<ViewStyle> {
   return {
-    animationName: {
-      '0%': { borderColor: accent },
-      '33%': { borderColor: urgent },
-      '67%': { borderColor: presence },
-      '100%': { borderColor: accent },
-    },
+    animationName: keyframes,
     animationDuration: '6s',
     animationIterationCount: 'infinite',
   };
 }
+
+const SECOND_ACCENT = fade({ '0%, 67%, 100%': { opacity: 0 }, '33%, 66%': { opacity: 1 } });
+const THIRD_ACCENT = fade({ '0%, 33%, 100%': { opacity: 0 }, '66%, 67%': { opacity: 1 } });
 
 interface Props {
   isLit: boolean;
@@ -30,12 +28,15 @@ export function Pill({ isLit, onLayout, children }: Props): ReactElement {
   const { colors } = useTheme();
   const isStill = useReducedMotion();
   return (
-    <Animated.View
-      onLayout={onLayout}
-      style={[styles.pill, isLit && styles.lit, isLit && !isStill && accentCycle(colors)]}
-    >
+    <View onLayout={onLayout} style={[styles.pill, isLit && styles.lit]}>
+      {isLit && !isStill && (
+        <>
+          <Animated.View style={[styles.ring, { borderColor: colors.urgent }, SECOND_ACCENT]} />
+          <Animated.View style={[styles.ring, { borderColor: colors.presence }, THIRD_ACCENT]} />
+        </>
+      )}
       {children}
-    </Animated.View>
+    </View>
   );
 }
 
@@ -47,6 +48,14 @@ const useStyles = makeStyles(({ colors, radius, scheme }) => ({
     borderRadius: radius.lg,
     borderColor: `${colors.outline}${scheme === 'dark' ? '73' : '40'}`,
     backgroundColor: colors.canvas,
+  },
+  ring: {
+    position: 'absolute',
+    inset: -RING_WIDTH,
+    borderWidth: RING_WIDTH,
+    borderRadius: radius.lg,
+    opacity: 0,
+    pointerEvents: 'none',
   },
   lit: { borderColor: colors.accent, boxShadow: `0 0 12px ${colors.accent}40` },
 }));

@@ -41,6 +41,14 @@ export function ReplyBar(props: Props): ReactElement {
   const needsRoom = (line: string): boolean => line.length * LETTER_WIDTH * fontScale > room;
   const isFolded = opened === null && (needsRoom(text) || needsRoom(placeholder));
 
+  // So that Enter sends what was added. On a phone this would raise the keyboard unasked.
+  const focusInBrowser = (): void => {
+    if (Platform.OS === 'web') input.current?.focus();
+  };
+  const insert = (emoji: string): void => {
+    onChangeText(cursor.insertInto(text, emoji));
+    focusInBrowser();
+  };
   const type = (typed: string): void => {
     cursor.release();
     setOpened(null);
@@ -54,15 +62,13 @@ export function ReplyBar(props: Props): ReactElement {
   const pickWith = (picker: () => Promise<PickedFile[]>) => (): void => {
     setOpened(null);
     onPick(picker());
-    if (Platform.OS === 'web') input.current?.focus();
+    focusInBrowser();
   };
   const tool = { size: 22, color: colors.secondaryText };
 
   return (
     <>
-      {opened === 'emoji' && (
-        <EmojiPicker onPick={(emoji) => onChangeText(cursor.insertInto(text, emoji))} />
-      )}
+      {opened === 'emoji' && <EmojiPicker onPick={insert} />}
       <Pill
         isLit={isFocused || isDropTarget}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -42,6 +42,11 @@ function isSendKey(press: {
 }
 
 function fitToText(box: HTMLTextAreaElement): void {
+  // Measuring forces two layouts on each keystroke, so a browser that can size the box does it.
+  if (CSS.supports('field-sizing', 'content')) {
+    box.style.setProperty('field-sizing', 'content');
+    return;
+  }
   const { style, offsetHeight, scrollTop } = box;
   // The margin holds the box's room while it is measured, or the thread above would scroll.
   Object.assign(style, { marginTop: `${offsetHeight}px`, height: '0' });
