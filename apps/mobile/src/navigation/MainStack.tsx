@@ -6,6 +6,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { ConversationPane } from '../screens/conversation/ConversationPane';
 import { NewSiteScreen, SiteScreen } from '../screens/lazy';
 import { closeConversation } from './actions';
+import { DETACH_COVERED_SCREENS, hideIfCovered } from './covered-screens';
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
 import { SplitView } from './SplitView';
@@ -25,8 +26,12 @@ export function MainStack(): ReactElement {
           <Suspense fallback={<Spinner />}>{children}</Suspense>
         </ErrorBoundary>
       )}
-      // Without a bounded height on the web, a list draws all of its rows.
-      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      screenOptions={({ navigation, route }) => ({
+        headerShown: false,
+        detachPreviousScreen: DETACH_COVERED_SCREENS ? undefined : false,
+        // Without a bounded height on the web, a list draws all of its rows.
+        cardStyle: [{ flex: 1 }, hideIfCovered(navigation.getState(), route.key)],
+      })}
     >
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="Conversation" component={ConversationRoute} />

@@ -64,11 +64,13 @@ function SidebarNavigator(): ReactElement {
         swipeEnabled: false,
         drawerType: isWide ? 'permanent' : 'front',
         drawerStyle: { width: size.sidebar, display: isWide && !isOpen ? 'none' : 'flex' },
-        overlayColor: colors.scrim,
+        overlayStyle: { backgroundColor: colors.scrim },
       }}
     >
       <Drawer.Screen name="Main">
-        {({ navigation }) => <Main navigation={navigation} dock={isWide ? dock : null} />}
+        {({ navigation }: DrawerScreenProps<DrawerRoutes>) => (
+          <Main navigation={navigation} dock={isWide ? dock : null} />
+        )}
       </Drawer.Screen>
     </Drawer.Navigator>
   );
