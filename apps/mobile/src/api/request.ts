@@ -1,29 +1,28 @@
 import { ApiError, type ErrorBody, type TokenPair } from '@live-chat/protocol';
-import axios, {
-  type AxiosRequestConfig,
-  type AxiosResponse,
-  type RawAxiosRequestHeaders,
-} from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ServerUnreachable } from './server-unreachable';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const NO_CONTENT = 204;
 
 /** Sends one call. It fails with the API's own ApiError, or else with ServerUnreachable. */
 export async function request<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
-  try {
-    return await axios.request<Body>({
-      timeout: REQUEST_TIMEOUT_MS,
-      ...config,
-      // A Wi-Fi login page answers 200 to anything, and must not pass for data.
-      responseType: 'json',
-      transitional: { silentJSONParsing: false },
-    });
-  } catch (error) {
-    if (axios.isCancel(error)) throw error;
-    if (!axios.isAxiosError<{ error?: ErrorBody } | null>(error)) throw error;
-    const refusal = error.response?.data?.error;
-    throw refusal?.code ? ApiError.from(refusal) : new ServerUnreachable();
-  }
+  const response = await axios
+    .request<Body>({ timeout: REQUEST_TIMEOUT_MS, ...config })
+    .catch(rethrow);
+  // A Wi-Fi login page answers 200 to anything, and must not pass for data.
+  const body: unknown = response.data;
+  const isJson = typeof body === 'object' && body !== null;
+  if (!isJson && response.status !== NO_CONTENT) throw new ServerUnreachable();
+  return response;
+}
+
+function rethrow(error: unknown): never {
+  if (!axios.isAxiosError<{ error?: Partial<ErrorBody> } | null>(error)) throw error;
+  const { code, message = '', retryAfterMs } = error.response?.data?.error ?? {};
+  throw typeof code === 'string'
+    ? new ApiError(code, message, retryAfterMs)
+    : new ServerUnreachable();
 }
 
 export function signedWith(
@@ -36,9 +35,6 @@ export function signedWith(
     baseURL: server,
     // The token goes to this server and no other.
     allowAbsoluteUrls: false,
-    headers: {
-      ...(config.headers as RawAxiosRequestHeaders | undefined),
-      Authorization: `Bearer ${tokens.sessionToken}`,
-    },
+    headers: Object.assign({}, config.headers, { Authorization: `Bearer ${tokens.sessionToken}` }),
   };
 }

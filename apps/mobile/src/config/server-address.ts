@@ -6,7 +6,8 @@ export const CAN_CHOOSE_SERVER = Platform.OS !== 'web';
 /** The base URL in what someone typed, or null if it holds none. HTTPS unless it says otherwise. */
 export function parseServerAddress(address: string): string | null {
   const typed = address.trim();
-  if (!/^(https?:\/\/)?[^\s/@?#]+(\/[^\s?#]*)?$/i.test(typed)) return null;
+  // An address with a user name in it reads as one host and leads to another.
+  if (/[\s@]/.test(typed)) return null;
   try {
     const { origin, pathname } = new URL(typed.includes('://') ? typed : `https://${typed}`);
     // People paste the website's address too.
@@ -19,5 +20,5 @@ export function parseServerAddress(address: string): string | null {
 /** In development the website is served by Metro, which is not the server. */
 export const DEFAULT_SERVER =
   CAN_CHOOSE_SERVER || __DEV__
-    ? parseServerAddress(String(process.env.EXPO_PUBLIC_SERVER_URL ?? ''))
+    ? parseServerAddress(process.env.EXPO_PUBLIC_SERVER_URL ?? '')
     : location.origin;

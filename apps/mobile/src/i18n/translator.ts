@@ -23,7 +23,7 @@ const features = {
   sites: sitesStrings,
 };
 
-export type StringKey = KeyOf<{ [Name in keyof typeof features]: (typeof features)[Name]['en'] }>;
+type StringKey = KeyOf<{ [Name in keyof typeof features]: (typeof features)[Name]['en'] }>;
 
 /** `values` fill the `%{name}` gaps of a sentence. */
 export type Translate = (key: StringKey, values?: Record<string, string | number>) => string;
@@ -35,7 +35,9 @@ export function translatorFor(locale: Locale): Translate {
 }
 
 function createTranslator(locale: Locale): Translate {
-  const tables = Object.entries(features).map(([name, strings]) => [name, strings[locale]]);
+  const tables = Object.entries(features).map(
+    ([name, strings]) => [name, strings[locale]] as const,
+  );
   const i18n = new I18n({ [locale]: Object.fromEntries(tables) }, { locale });
   // In one pass, so that a visitor's name or message is never read as a gap or a pattern.
   i18n.interpolate = (_, sentence, values) =>

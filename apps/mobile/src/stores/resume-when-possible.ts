@@ -13,7 +13,7 @@ export function resumeWhenPossible(client: TeamClient): () => void {
 
   let lastNetwork: string | undefined;
   const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
-    const network = isConnected ? type : 'none';
+    const network: string = isConnected ? type : 'none';
     // A socket does not outlive its network, though it can take long to notice. Dialling again
     // shows the banner when the radio is off, and catches up when it is back.
     if (lastNetwork !== undefined && network !== lastNetwork) client.link.reconnect();

@@ -53,7 +53,11 @@ async function run(session: ActiveSession): Promise<void> {
   running = { identity, client, unwatch: resumeWhenPossible(client) };
   await lastWipe;
   await client.start();
-  if (running?.client === client) useRunningClient.setState({ client });
+  if (isCurrent(client)) useRunningClient.setState({ client });
+}
+
+function isCurrent(client: TeamClient): boolean {
+  return running?.client === client;
 }
 
 function retire({ wipe }: { wipe: boolean }): void {

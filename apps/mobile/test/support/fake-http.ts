@@ -17,7 +17,8 @@ export function fakeHttp(handlers) {
     calls.push(call);
     const reply = (status, body) => ({ status, data: JSON.stringify(body), headers: {}, config });
     try {
-      return reply(200, await handlers[call.route](call));
+      const body = await handlers[call.route](call);
+      return reply(body === undefined ? 204 : 200, body);
     } catch (error) {
       const response =
         error instanceof ApiError ? reply(ERROR_STATUS[error.code], { error }) : undefined;

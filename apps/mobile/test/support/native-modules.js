@@ -59,6 +59,7 @@ jest.mock('expo-notifications', () => {
     dismissAllNotificationsAsync: jest.fn(async () => {}),
     dismissNotificationAsync: jest.fn(async () => {}),
     getLastNotificationResponse: jest.fn(() => null),
+    getPresentedNotificationsAsync: jest.fn(async () => []),
     getPermissionsAsync: jest.fn(granted),
     requestPermissionsAsync: jest.fn(granted),
     scheduleNotificationAsync: jest.fn(async () => 'notification'),

@@ -1,0 +1,27 @@
+import { parseServerAddress } from '../../src/config/server-address';
+import { parseSignInLink } from '../../src/config/sign-in-link';
+
+test.each([
+  [' Chat.Shop.com ', 'https://chat.shop.com'],
+  ['http://192.168.1.20:3000/', 'http://192.168.1.20:3000'],
+  ['https://chat.shop.com/app/', 'https://chat.shop.com'],
+  ['', null],
+  ['two words', null],
+  ['ftp://shop.com', null],
+  ['https://', null],
+  ['https://chat.shop.com@other.example', null],
+])('the server address %j is read as %j', (typed, server) => {
+  expect(parseServerAddress(typed)).toBe(server);
+});
+
+const query = 'token=abc&server=https%3A%2F%2Fchat.shop.com';
+const link = { token: 'abc', server: 'https://chat.shop.com' };
+
+test.each([
+  [`livechat://sign-in?${query}`, link],
+  [`exp://192.168.1.20:8081/--/sign-in?${query}`, link],
+  ['livechat://sign-in?token=abc', null],
+  ['livechat://inbox', null],
+])('the link %s is read as %j', (url, expected) => {
+  expect(parseSignInLink(url)).toEqual(expected);
+});
