@@ -76,7 +76,7 @@ test('it follows pushState and Back, and outlives a replaced page', async ({
   shop,
 }) => {
   const address = async () => (await team.conversation()).visitor.currentPageUrl;
-  await chat.page.evaluate(() => history.pushState(null, '', '/cart'));
+  await chat.page.evaluate(() => history.pushState(null, '', '/cart#access_token=secret'));
   await expect.poll(address).toBe(`${shop.url}/cart`);
   await chat.page.goBack();
   await expect.poll(address).toBe(`${shop.url}/`);
