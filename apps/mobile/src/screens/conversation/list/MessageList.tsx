@@ -48,6 +48,15 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
     isFollowing,
   );
 
+  // FlashList first draws only from the opening row down, and the rows above it at its next render.
+  // A short thread never scrolls, so nothing else would bring that about.
+  const [, setLaidOut] = useState(false);
+  const onLayoutCommitted = (): void => {
+    setLaidOut(true);
+    if (list.current) restoreReadingOrder(list.current);
+    trackLayout();
+  };
+
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const screensAbove = contentOffset.y / layoutMeasurement.height;
@@ -94,10 +103,7 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS}
         onScroll={onScroll}
-        onCommitLayoutEffect={() => {
-          if (list.current) restoreReadingOrder(list.current);
-          trackLayout();
-        }}
+        onCommitLayoutEffect={onLayoutCommitted}
       />
       {leftAtSeq !== null && (
         <JumpButton
