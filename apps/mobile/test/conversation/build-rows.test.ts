@@ -155,8 +155,5 @@ test('makes new objects only for the rows that a message changes', () => {
   const before = rowsOf({ messages });
   const after = reuseRows(before, rowsOf({ messages: [...messages, reply(5001)] }));
   const held = new Set(before);
-  expect(after.filter((row) => !held.has(row)).map(({ key }) => key)).toEqual([
-    'client-5001',
-    'end',
-  ]);
+  expect(after.filter((row) => !held.has(row)).map(({ key }) => key)).toEqual(['client-5001']);
 });

@@ -15,6 +15,10 @@ import { useReadingPlace } from './useReadingPlace';
 import { useRows } from './useRows';
 
 const LOAD_OLDER_WITHIN_SCREENS = 2;
+/** Half the web's default: every row drawn is measured again for each new message. */
+const DRAW_DISTANCE = 250;
+/** A screenful in one pass, where the default takes five. */
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 /** On the web, "on-drag" would blur the composer each time the list follows a message. */
 const KEYBOARD_DISMISS = Platform.select({ ios: 'interactive', default: 'none' } as const);
@@ -49,12 +53,12 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
   );
 
   // FlashList first draws only from the opening row down, and the rows above it at its next render.
-  // A short thread never scrolls, so nothing else would bring that about.
-  const [, setLaidOut] = useState(false);
+  // A short thread never scrolls, so this state has to bring that render about.
+  const [laidOutAt, setLaidOutAt] = useState<'end' | 'elsewhere'>();
   const onLayoutCommitted = (): void => {
-    setLaidOut(true);
     if (list.current) restoreReadingOrder(list.current);
     trackLayout();
+    setLaidOutAt(isFollowing.current ? 'end' : 'elsewhere');
   };
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
@@ -98,7 +102,10 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
         getItemType={typeOf}
         renderItem={renderRow}
         ListHeaderComponent={edge}
-        initialScrollIndex={openingIndex}
+        // FlashList returns to this index for a while, which would undo following an early burst.
+        initialScrollIndex={laidOutAt === 'end' ? undefined : openingIndex}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_BATCH}
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS}

@@ -4,6 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { isUnread, type ChangeRow, type MessageRow, type Row, type RowSource } from './rows';
 
 const GROUP_GAP_MS = 5 * 60_000;
+const END: Row = { kind: 'end', key: 'end' };
 
 interface Moment {
   time: number;
@@ -51,7 +52,7 @@ export function buildRows(source: RowSource): Row[] {
     );
     if (!isStored) add(row, momentOf(entry));
   }
-  rows.push({ kind: 'end', key: 'end' });
+  rows.push(END);
   return rows;
 }
 
