@@ -39,7 +39,9 @@ export class Threads {
   pin(conversationId: string): () => void {
     const held = this.use(conversationId);
     held.viewers++;
-    return () => void held.viewers--;
+    return () => {
+      held.viewers--;
+    };
   }
 
   pinnedIds(): string[] {

@@ -3,7 +3,8 @@ import type { Wire } from '../../src';
 
 /** A socket whose far end is the test. */
 export class ScriptedWire implements Wire {
-  readonly emitted: { event: string; payload: any; acknowledge?: (ack: unknown) => void }[] = [];
+  readonly emitted: { event: string; payload: unknown; acknowledge?: (ack: unknown) => void }[] =
+    [];
   isReachable = true;
   refusal: object | null = null;
   attempts = 0;
