@@ -1,4 +1,5 @@
 import Markdown, { MarkdownIt, type RenderRules } from '@ronradtke/react-native-markdown-display';
+import type Parser from 'markdown-it';
 import { memo, useMemo, type ComponentProps } from 'react';
 import { Text } from 'react-native';
 import { useTheme, type Theme } from '../../../theme';
@@ -6,7 +7,7 @@ import { WebLink } from '../WebLink';
 
 type Style = ComponentProps<typeof Markdown>['style'];
 
-const parser = new MarkdownIt({ linkify: true });
+const parser: Parser = new MarkdownIt({ linkify: true });
 
 const link: RenderRules['link'] = (node, children) => (
   <WebLink key={node.key} url={String(node.attributes.href)}>
