@@ -62,7 +62,9 @@ test.describe('with the agent on', () => {
     await button(chat, 'Save').click();
     await chat.send('A human, please');
 
-    await expect(chat.message('If you leave, we will write to lucia@example.com.')).toBeVisible();
+    await expect(
+      chat.message('If you leave, we can reach you at lucia@example.com.'),
+    ).toBeVisible();
     await expect.poll(() => team.visitorTexts()).toHaveLength(3);
     await expect(chat.message('A person will answer you here.')).toHaveCount(1);
     expect((await team.conversation()).visitor.email).toBe('lucia@example.com');
