@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n';
 import { useSidebar } from '../hooks/useSidebar';
 import { makeStyles } from '../theme';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,9 +19,8 @@ export function TitleBar({ title, onBack, action }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const sidebar = useSidebar();
-  const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { marginTop: top }]}>
+    <HeaderBar>
       {onBack ? (
         <IconButton icon="back" label={t('common.back')} onPress={() => onBack()} />
       ) : (
@@ -36,19 +35,11 @@ export function TitleBar({ title, onBack, action }: Props): ReactElement {
         {title}
       </Text>
       <View style={styles.action}>{action}</View>
-    </View>
+    </HeaderBar>
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
-  bar: {
-    minHeight: size.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+const useStyles = makeStyles(({ size }) => ({
   title: { flex: 1, textAlign: 'center' },
   action: { minWidth: size.touch },
 }));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { HeaderBar } from '../../../components/HeaderBar';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useTeamClient } from '../../../hooks/useTeamClient';
@@ -23,7 +23,6 @@ const pathOf = (url: string): string => url.replace(/^https?:\/\/[^/?#]*\/?/i, '
 export function ConversationHeader({ conversationId, onBack }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const about = useConversation(conversationId, ({ visitor, siteId }) => ({
@@ -39,7 +38,7 @@ export function ConversationHeader({ conversationId, onBack }: Props): ReactElem
   );
 
   return (
-    <View style={[styles.bar, { marginTop: top }]}>
+    <HeaderBar>
       {onBack && <IconButton icon="back" label={t('common.back')} onPress={() => onBack()} />}
       {about && (
         <>
@@ -81,19 +80,11 @@ export function ConversationHeader({ conversationId, onBack }: Props): ReactElem
           )}
         </>
       )}
-    </View>
+    </HeaderBar>
   );
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
-  bar: {
-    minHeight: size.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
   about: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
   indented: { marginLeft: space.md },
   pressed: { opacity: 0.6 },
