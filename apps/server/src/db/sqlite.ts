@@ -39,5 +39,8 @@ export function sqliteDialect(path: string): Dialect {
   // A commit is on disk before it returns, which is what an acknowledgement promises.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Neither weakens that: they keep scratch data off the disk, and fold the log in less often.
+  database.pragma('temp_store = MEMORY');
+  database.pragma('wal_autocheckpoint = 8000');
   return new PortableSqliteDialect({ database });
 }
