@@ -118,3 +118,14 @@ it('forgets a lost site, but keeps what was written for it', async () => {
   expect([...storage.values.keys()].filter((key) => key.endsWith('|1'))).toEqual([]);
   expect(client.outbox.entries).toMatchObject([{ text: 'unsent' }]);
 });
+
+it('counts again when a page brings a change ahead of its event', async () => {
+  const { client, wire, api, change } = await openInbox(1, () => ({ unreadForTeam: 1 }));
+  await elapse(1000);
+  api.counts.mockClear();
+  const read = change('0', { unreadForTeam: 0 });
+  await client.inbox.refresh();
+  wire.receive('conversation:update', read);
+  await elapse(1000);
+  expect(api.counts).toHaveBeenCalledOnce();
+});

@@ -55,7 +55,11 @@ export class TeamClient extends ChatClient<TeamEvents> {
     this.link.on('conversation:update', (conversation) => this.accept(conversation));
     this.link.on('sites:update', () => this.catchUp());
     this.sites.store.subscribe(({ items }, before) => this.dropLostSites(items, before.items));
-    this.conversations.store.subscribe(() => this.prefetch.ensure(PREFETCH_DELAY_MS));
+    this.conversations.store.subscribe((rows, before) => {
+      this.prefetch.ensure(PREFETCH_DELAY_MS);
+      const needsRecount = [...rows].some(([id, row]) => mayChangeCounts(before.get(id), row));
+      if (needsRecount) this.recount.ensure(RECOUNT_DELAY_MS);
+    });
   }
 
   /** Keeps a conversation and its thread current until the returned function is called. */
@@ -105,11 +109,9 @@ export class TeamClient extends ChatClient<TeamEvents> {
   }
 
   private accept(conversation: Conversation): void {
-    const before = this.conversations.get(conversation.id);
     this.conversations.accept([conversation]);
     this.readMarks.confirm(conversation.id, conversation.seenByTeamSeq);
     this.threads.peek(conversation.id)?.expect(conversation.revision);
-    if (mayChangeCounts(before, conversation)) this.recount.ensure(RECOUNT_DELAY_MS);
   }
 
   /** An open conversation need not be among the rows that the list fetches. */
@@ -144,6 +146,7 @@ export class TeamClient extends ChatClient<TeamEvents> {
 
 /** Unless it is the very next version, we cannot tell what the server counted it as. */
 function mayChangeCounts(before: Conversation | undefined, after: Conversation): boolean {
+  if (before === after) return false;
   if (!before || after.version > before.version + 1) return true;
   const filters = ['unread', 'needs_human'] as const;
   return filters.some((filter) => isInView(before, { filter }) !== isInView(after, { filter }));
