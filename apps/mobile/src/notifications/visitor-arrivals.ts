@@ -6,16 +6,27 @@ export interface Arrival {
   message: Pick<LastMessage, 'seq' | 'sender' | 'text' | 'attachment'>;
 }
 
+/** Phones drop an app's notifications beyond a few dozen, so no one visitor may use them all. */
+const MOST_MISSED_PER_CONVERSATION = 10;
+
+/** The last time that the socket was down. */
+interface Gap {
+  /** The server's time of the newest message known when it began. */
+  after: string;
+  /** The conversations that have been searched for missed messages since it ended. */
+  searched: Set<string>;
+}
+
 /**
- * Reports each visitor message once. Of those missed while the socket was down, it reports the
- * newest entry of each conversation. What was already waiting when the app started is not news.
+ * Reports each visitor message once, also those missed while the socket was down. What was already
+ * waiting when the app started is not news.
  */
 export class VisitorArrivals {
-  private readonly reportedSeq = new Map<string, number>();
+  /** Every `seq` and not the highest, because a live message can overtake a missed one. */
+  private readonly reported = new Map<string, Set<number>>();
   /** A conversation's first message can be here before the conversation is. */
   private early: Message[] = [];
-  /** The server's time of the newest message known when the socket last went down. */
-  private missedAfter: string | undefined;
+  private gap: Gap | undefined;
 
   constructor(
     private readonly client: TeamClient,
@@ -43,27 +54,47 @@ export class VisitorArrivals {
     // With no complete list to compare against, every unread row would pass for news.
     if (this.client.inbox.store.getState().status !== 'ready') return;
     const times = this.client.conversations.all().map(({ lastMessageAt }) => lastMessageAt);
-    this.missedAfter = times.sort().at(-1) ?? '';
+    this.gap = { after: times.sort().at(-1) ?? '', searched: new Set() };
   }
 
   private findMissed(conversations: ConversationsState, before: ConversationsState): void {
-    if (this.missedAfter === undefined) return;
+    if (!this.gap) return;
+    const { after, searched } = this.gap;
     for (const conversation of conversations.values()) {
-      const { id, unreadForTeam, lastMessage, lastMessageAt } = conversation;
-      const held = before.get(id);
-      if (held === conversation || unreadForTeam === 0) continue;
-      if (lastMessageAt <= this.missedAfter) continue;
-      // The agent may have answered since, so that the visitor's line is no longer the last.
-      if (lastMessage.sender === 'visitor' || unreadForTeam > (held?.unreadForTeam ?? 0)) {
-        this.reportOnce({ conversation, message: lastMessage });
-      }
+      const { id, unreadForTeam, lastMessageAt } = conversation;
+      if (before.get(id) === conversation || searched.has(id)) continue;
+      if (unreadForTeam === 0 || lastMessageAt <= after) continue;
+      if (this.client.link.isOnline) searched.add(id);
+      void this.reportMissed(id, after);
     }
+  }
+
+  private async reportMissed(conversationId: string, after: string): Promise<void> {
+    const thread = this.client.threads.get(conversationId);
+    await thread.catchUp();
+    // It may have been read, or lost with its site, during the fetch.
+    const conversation = this.client.conversations.get(conversationId);
+    if (!conversation?.unreadForTeam) return;
+
+    const { lastMessage, seenByTeamSeq } = conversation;
+    const { messages } = thread.store.getState();
+    const hasFetchFailed = !messages.some(({ seq }) => seq === lastMessage.seq);
+    if (hasFetchFailed) {
+      this.reportOnce({ conversation, message: lastMessage });
+      return;
+    }
+    messages
+      .filter(({ sender, seq }) => sender === 'visitor' && seq > seenByTeamSeq)
+      .filter(({ createdAt }) => createdAt > after)
+      .slice(-MOST_MISSED_PER_CONVERSATION)
+      .forEach((message) => this.receive(message));
   }
 
   private reportOnce(arrival: Arrival): void {
     const { conversation, message } = arrival;
-    if (message.seq <= (this.reportedSeq.get(conversation.id) ?? 0)) return;
-    this.reportedSeq.set(conversation.id, message.seq);
+    const seqs = this.reported.get(conversation.id) ?? new Set();
+    if (seqs.has(message.seq)) return;
+    this.reported.set(conversation.id, seqs.add(message.seq));
     this.report(arrival);
   }
 }

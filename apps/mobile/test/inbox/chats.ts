@@ -32,13 +32,16 @@ export function store(app, id, text, sender = 'visitor') {
     (row) => row.id === id,
   );
   const seq = lastSeq + 1;
+  const createdAt = new Date(clock++).toISOString();
   const conversation = change(app, id, {
     lastSeq: seq,
     lastMessage: { ...lastMessage, seq, sender, text },
-    lastMessageAt: new Date(clock++).toISOString(),
+    lastMessageAt: createdAt,
     unreadForTeam: unreadForTeam + Number(sender === 'visitor'),
   });
-  return { conversation, message: aMessage(seq, { conversationId: id, sender, text }) };
+  const message = aMessage(seq, { conversationId: id, sender, text, createdAt });
+  app.server.messages.push(message);
+  return { conversation, message };
 }
 
 export function emit({ wire }, event, payload) {

@@ -95,16 +95,58 @@ test.each([
   expect(bodies()).toEqual(expected);
 });
 
-test('messages missed while offline are announced; those from before the start are not', async () => {
-  const app = await start([chatWith('Old', { unreadForTeam: 1 }), chatWith('Ana')]);
-  await setReachable(app, false);
-  store(app, 'Ana', 'missed');
-  store(app, 'Ben', 'question');
-  store(app, 'Ben', 'answer', 'agent');
-  await setReachable(app, true);
-  await waitFor(() => expect(bodies().sort()).toEqual(['1 unread message', 'missed']));
-  await write(app, 'Ana', 'live');
-  expect(bodies()).toHaveLength(3);
+describe('after a gap in the connection', () => {
+  async function goOffline() {
+    const app = await start([chatWith('Old', { unreadForTeam: 1 })]);
+    await write(app, 'Ana', 'before');
+    await setReachable(app, false);
+    return app;
+  }
+
+  async function expectOnReturn(app, missed) {
+    await setReachable(app, true);
+    await waitFor(() => expect(bodies().slice(1).sort()).toEqual(missed));
+  }
+
+  test('each missed visitor message raises one; those from before the start do not', async () => {
+    const app = await goOffline();
+    for (const text of ['a1', 'a2']) store(app, 'Ana', text);
+    for (const text of ['b1', 'b2']) store(app, 'Ben', text);
+    store(app, 'Ben', 'answer', 'agent');
+    await expectOnReturn(app, ['a1', 'a2', 'b1', 'b2']);
+    await write(app, 'Ana', 'live');
+    expect(bodies().slice(5)).toEqual(['live']);
+  });
+
+  test('only the newest ten of a conversation do', async () => {
+    const app = await goOffline();
+    const letters = [...'abcdefghijkl'];
+    for (const letter of letters) store(app, 'Ana', letter);
+    await expectOnReturn(app, letters.slice(2));
+  });
+
+  test('those that a teammate has read do not', async () => {
+    const app = await goOffline();
+    const { message } = store(app, 'Ana', 'read');
+    change(app, 'Ana', { seenByTeamSeq: message.seq, unreadForTeam: 0 });
+    store(app, 'Ana', 'unread');
+    await expectOnReturn(app, ['unread']);
+  });
+
+  test('a live message that overtakes a missed one does not hide it', async () => {
+    const app = await goOffline();
+    store(app, 'Ana', 'missed');
+    await emit(app, 'message:new', store(app, 'Ana', 'live').message);
+    await expectOnReturn(app, ['live', 'missed']);
+  });
+
+  test('a thread that cannot be fetched still raises one', async () => {
+    const app = await goOffline();
+    store(app, 'Ben', 'question');
+    store(app, 'Ben', 'answer', 'agent');
+    app.api.messages.mockRejectedValue(new Error('Timed out'));
+    await expectOnReturn(app, ['1 unread message']);
+  });
 });
 
 test('without permission nothing is raised', async () => {
