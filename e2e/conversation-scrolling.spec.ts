@@ -2,7 +2,7 @@ import type { Card, Conversation } from '@live-chat/protocol';
 import type { Locator, Page } from '@playwright/test';
 import type { ApiClient, TestUser } from '../apps/server/test/support/api-client';
 import { AppPage } from './support/app-page';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import type { ScriptedVisitor } from './support/scripted-visitor';
 
 const shirts: Card[] = ['Sand', 'Sage', 'Clay', 'Slate', 'Chalk'].map((colour) => ({
@@ -18,6 +18,19 @@ const shirts: Card[] = ['Sand', 'Sage', 'Clay', 'Slate', 'Chalk'].map((colour) =
 
 const PIXEL =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
+
+const test = base.extend({
+  async visitor({ newVisitor }, use) {
+    await use(await newVisitor({ name: 'Lucía' }));
+  },
+
+  /** The same visitor, on a site whose agent answers with the shirts. */
+  async shopper({ server, owner, site, visitor }, use) {
+    await server.setPlan(owner, 'creator');
+    await server.setAgent(site.id, true);
+    await use(visitor);
+  },
+});
 
 test.use({
   serverOptions: {
@@ -66,9 +79,8 @@ test('opens at the first unread message, even pages back, and reads only what sh
   page,
   server,
   owner,
-  newVisitor,
+  visitor,
 }) => {
-  const visitor = await newVisitor({ name: 'Lucía' });
   await sendLines(visitor, 1, 3);
   await app.openConversation('Lucía');
   const unread = () => unreadOf(server, owner);
@@ -96,13 +108,9 @@ test('the line being read stays put as history and a new message arrive', async 
   app: deskApp,
   newPage,
   server,
-  site,
   owner,
-  newVisitor,
+  shopper: visitor,
 }) => {
-  await server.setPlan(owner, 'creator');
-  await server.setAgent(site.id, true);
-  const visitor = await newVisitor({ name: 'Lucía' });
   const photo = new File([Buffer.from(PIXEL, 'base64')], 'photo.png', { type: 'image/png' });
   for (let line = 1; line < 140; line += 20) {
     const { key } = await server.upload(visitor.token, photo);
@@ -120,8 +128,7 @@ test('the line being read stays put as history and a new message arrive', async 
   const history = new Promise<void>((resolve) => (releaseHistory = resolve));
   await page.route(/before=/, (route) => history.then(() => route.continue()));
   const app = new AppPage(page);
-  await app.signIn(server, owner.email);
-  await app.tab('Inbox').click();
+  await app.signInToInbox(server, owner.email);
   await app.openConversation('Lucía');
   await expect(app.message('One moment')).toBeInViewport();
   const loading = page.getByRole('log').getByRole('progressbar');
@@ -149,14 +156,8 @@ test('the line being read stays put as history and a new message arrive', async 
 test('at the bottom, a burst that ends in a tall card shows all of the card', async ({
   app,
   page,
-  server,
-  site,
-  owner,
-  newVisitor,
+  shopper: visitor,
 }) => {
-  await server.setPlan(owner, 'creator');
-  await server.setAgent(site.id, true);
-  const visitor = await newVisitor({ name: 'Lucía' });
   await visitor.send('Hello');
   await app.openConversation('Lucía');
   await expect(app.message('Chalk shirt')).toBeVisible();
@@ -172,9 +173,9 @@ test('at the bottom, a burst that ends in a tall card shows all of the card', as
 test('the document holds the messages in reading order after scrolling', async ({
   app,
   page,
-  newVisitor,
+  visitor,
 }) => {
-  await sendLines(await newVisitor({ name: 'Lucía' }), 1, 80);
+  await sendLines(visitor, 1, 80);
   await app.openConversation('Lucía');
   for (const distance of [1500, 1500, -900]) {
     await wheel(page, distance);

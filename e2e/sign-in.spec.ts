@@ -1,19 +1,21 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { AppPage } from './support/app-page';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
-async function openSignOut(page: Page) {
-  await button(page, 'Menu').click();
-  await button(page, 'Sign out').click();
-  return page.getByRole('dialog');
-}
+const test = base.extend({
+  /** The app, showing the conversation of a visitor who asked "Is it in stock?". */
+  async chat({ app, newVisitor }, use) {
+    await (await newVisitor()).send('Is it in stock?');
+    await app.openConversation('Is it in stock?');
+    await use(app);
+  },
+});
 
 async function openSecondTab(page: Page) {
   const tab = new AppPage(await page.context().newPage());
@@ -81,12 +83,11 @@ test('a link for someone else asks before it changes the user', async ({ page, a
   await followLink();
   await button(page, 'Switch account').click();
   await expect(page.getByText('No sites yet')).toBeVisible();
-  await expect.poll(() => storedText(page)).not.toContain('Linen');
+  await expect.poll(() => app.storedText()).not.toContain('Linen');
 });
 
 test('two tabs whose token has expired refresh it once', async ({
   page,
-  context,
   app,
   server,
   link,
@@ -94,10 +95,9 @@ test('two tabs whose token has expired refresh it once', async ({
 }) => {
   const second = await openSecondTab(page);
   let refreshes = 0;
-  context.on(
-    'request',
-    (request) => (refreshes += Number(request.url().endsWith('/auth/refresh'))),
-  );
+  page
+    .context()
+    .on('request', (request) => (refreshes += Number(request.url().endsWith('/auth/refresh'))));
   link.cut();
   await expect(page.getByText('Offline.')).toBeVisible();
   await expect(second.page.getByText('Offline.')).toBeVisible();
@@ -112,13 +112,12 @@ test('two tabs whose token has expired refresh it once', async ({
 
 test('a refresh whose answer is lost does not sign the user out', async ({
   page,
-  context,
   app,
   server,
   newVisitor,
 }) => {
   let lostAnswers = 0;
-  await context.route(
+  await page.context().route(
     '**/auth/refresh',
     async (route) => {
       await server.call('POST', '/auth/refresh', { body: route.request().postDataJSON() });
@@ -137,25 +136,22 @@ test('a refresh whose answer is lost does not sign the user out', async ({
 
 test('an expired sign-in keeps the queue for the same user', async ({
   page,
-  app,
+  chat,
   server,
   link,
   owner,
-  newVisitor,
 }) => {
-  await (await newVisitor()).send('Is it in stock?');
-  await app.openConversation('Is it in stock?');
   link.cut();
-  await app.reply('Yes, four left');
-  await expect.poll(() => storedText(page)).toContain('Yes, four left');
+  await chat.reply('Yes, four left');
+  await expect.poll(() => chat.storedText()).toContain('Yes, four left');
   server.advanceClock(400 * DAY_MS);
   link.restore();
 
   await expect(page.getByText('Your sign-in has expired')).toBeVisible();
   await expect(field(page, 'Email')).toHaveValue(owner.email);
-  await app.signIn(server, owner.email);
-  await expect(app.row('You: Yes, four left')).toBeVisible();
-  await expect.poll(() => storedText(page)).not.toContain('|outbox|');
+  await chat.signIn(server, owner.email);
+  await expect(chat.row('You: Yes, four left')).toBeVisible();
+  await expect.poll(() => chat.storedText()).not.toContain('|outbox|');
 });
 
 test('signing out warns of unsent replies, then wipes every tab', async ({
@@ -169,16 +165,16 @@ test('signing out warns of unsent replies, then wipes every tab', async ({
   await second.openConversation('Is it in stock?');
   link.cut();
   await second.reply('Yes, four left');
-  await expect.poll(() => storedText(app.page)).toContain('Yes, four left');
+  await expect.poll(() => app.storedText()).toContain('Yes, four left');
 
-  const sheet = await openSignOut(page);
+  const sheet = await app.openSignOut();
   await expect(sheet).toContainText('1 reply has not been sent');
   await expectAccessible(page);
   await sheet.getByRole('button', { name: 'Sign out' }).click();
-  for (const tab of [page, second.page]) {
-    await expect(field(tab, 'Email')).toHaveValue('');
-    await expect(tab).toHaveURL(/\/app\/$/);
-    await expect.poll(() => storedText(tab)).not.toContain('live-chat|');
+  for (const tab of [app, second]) {
+    await expect(field(tab.page, 'Email')).toHaveValue('');
+    await expect(tab.page).toHaveURL(/\/app\/$/);
+    await expect.poll(() => tab.storedText()).not.toContain('live-chat|');
   }
 });
 
@@ -189,7 +185,7 @@ test('the website opens with no network, after one visit', async ({
   newVisitor,
 }) => {
   await (await newVisitor()).send('Is it in stock?');
-  await expect.poll(() => storedText(page)).toContain('Is it in stock?');
+  await expect.poll(() => app.storedText()).toContain('Is it in stock?');
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));
   link.cut();
   await page.reload();
@@ -198,65 +194,49 @@ test('the website opens with no network, after one visit', async ({
 });
 
 for (const width of [390, 1360]) {
-  test(`reload, Back and Forward work on each screen, ${width} px wide`, async ({
-    page,
-    app,
-    site,
-    newVisitor,
-  }) => {
-    await page.setViewportSize({ width, height: 780 });
-    await (await newVisitor()).send('Is it in stock?');
-    await app.openConversation('Is it in stock?');
-    await page.goBack();
-    await expect(app.replyBox).toBeHidden();
-    await expect(page).toHaveURL(/\/app\/inbox$/);
-    await page.goForward();
-    await expect(app.replyBox).toBeVisible();
-    await page.reload();
-    await expect(app.message('Is it in stock?')).toBeVisible();
+  test.describe(`${width} px wide`, () => {
+    test.use({ viewport: { width, height: 780 } });
 
-    await page.goto(new URL(`/app/sites/${site.id}`, page.url()).href);
-    await expect(page.getByText(site.snippet)).toBeVisible();
-    await button(page, 'Back').click();
-    await expect(page).toHaveURL(/\/app\/sites$/);
-    await expect(app.tab('Sites')).toHaveAttribute('aria-selected', 'true');
+    test('reload, Back and Forward work on each screen', async ({ page, chat, site }) => {
+      await page.goBack();
+      await expect(chat.replyBox).toBeHidden();
+      await expect(page).toHaveURL(/\/app\/inbox$/);
+      await page.goForward();
+      await expect(chat.replyBox).toBeVisible();
+      await page.reload();
+      await expect(chat.message('Is it in stock?')).toBeVisible();
+
+      await page.goto(new URL(`/app/sites/${site.id}`, page.url()).href);
+      await expect(page.getByText(site.snippet)).toBeVisible();
+      await button(page, 'Back').click();
+      await expect(page).toHaveURL(/\/app\/sites$/);
+      await expect(chat.tab('Sites')).toHaveAttribute('aria-selected', 'true');
+    });
   });
 }
 
-test('an open conversation stays open when the window is resized', async ({
-  page,
-  app,
-  newVisitor,
-}) => {
-  await (await newVisitor()).send('Is it in stock?');
-  await app.openConversation('Is it in stock?');
-  await app.replyBox.fill('Half a th');
+test('an open conversation stays open when the window is resized', async ({ page, chat }) => {
+  await chat.replyBox.fill('Half a th');
   await page.setViewportSize({ width: 1360, height: 780 });
-  await expect(app.row('Is it in stock?')).toBeVisible();
-  await expect(app.replyBox).toHaveValue('Half a th');
+  await expect(chat.row('Is it in stock?')).toBeVisible();
+  await expect(chat.replyBox).toHaveValue('Half a th');
   await page.setViewportSize({ width: 390, height: 844 });
   await button(page, 'Back').click();
-  await expect(app.tab('Inbox')).toBeVisible();
+  await expect(chat.tab('Inbox')).toBeVisible();
 });
 
-test('a covered Inbox keeps its size, and is out of the keyboard’s way', async ({
-  page,
-  app,
-  newVisitor,
-}) => {
-  await (await newVisitor()).send('Is it in stock?');
-  const row = app.row('Is it in stock?');
+test('a covered Inbox keeps its size, and is out of the keyboard’s way', async ({ page, chat }) => {
+  const row = chat.row('Is it in stock?');
   const expectCovered = async () => {
     await expect(row).toHaveCSS('visibility', 'hidden');
     // A list whose rows measure nothing draws, and fetches, all of them.
     expect(await row.evaluate((element) => element.clientHeight)).toBeGreaterThan(0);
   };
-  await app.openConversation('Is it in stock?');
   await expectCovered();
   await button(page, 'Back').click();
-  await app.tab('Sites').click();
+  await chat.tab('Sites').click();
   await expectCovered();
-  await app.tab('Inbox').click();
+  await chat.tab('Inbox').click();
   await expect(row).toBeVisible();
 });
 

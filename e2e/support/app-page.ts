@@ -16,6 +16,11 @@ export class AppPage {
     await this.followSignInMail(server, email);
   }
 
+  async signInToInbox(server: ApiClient, email: string): Promise<void> {
+    await this.signIn(server, email);
+    await this.tab('Inbox').click();
+  }
+
   async followSignInMail(server: ApiClient, email: string): Promise<void> {
     await this.page.goto((await server.signInMail(email)).link);
     await this.page.getByText('Continue in browser').click();
@@ -39,6 +44,18 @@ export class AppPage {
   async reply(text: string): Promise<void> {
     await this.replyBox.fill(text);
     await this.sendButton.click();
+  }
+
+  /** All that the app keeps in this browser, as one string. */
+  storedText(): Promise<string> {
+    return this.page.evaluate(() => JSON.stringify({ ...localStorage }));
+  }
+
+  /** Returns the sheet that asks for confirmation. */
+  async openSignOut(): Promise<Locator> {
+    await this.page.getByRole('button', { name: 'Menu', exact: true }).click();
+    await this.page.getByRole('button', { name: 'Sign out', exact: true }).click();
+    return this.page.getByRole('dialog');
   }
 
   /** A message in the open conversation. */

@@ -94,8 +94,7 @@ export const test = base.extend<Fixtures>({
   // Asking for the site makes it exist before the sign-in.
   async app({ page, server, owner, site: _site }, use) {
     const app = new AppPage(page);
-    await app.signIn(server, owner.email);
-    await app.tab('Inbox').click();
+    await app.signInToInbox(server, owner.email);
     await use(app);
   },
 
