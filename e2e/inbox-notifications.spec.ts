@@ -2,6 +2,9 @@ import { AppPage } from './support/app-page';
 import { expect, test as base } from './support/fixtures';
 import { NotificationTray } from './support/notification-tray';
 
+/** An empty list is shown only once the socket is up and the first page has come. */
+const untilLive = (page) => expect(page.getByText(/^No conversations yet/)).toBeVisible();
+
 const test = base.extend({
   permission: ['granted', { option: true }],
   tray: [
@@ -12,21 +15,35 @@ const test = base.extend({
     },
     { auto: true },
   ],
+
+  async app({ app }, use) {
+    await untilLive(app.page);
+    await use(app);
+  },
+
+  async ana({ newVisitor }, use) {
+    await use(await newVisitor({ name: 'Ana' }));
+  },
+
+  /** The app of someone on the owner's team, and the way to take the site from them. */
+  async member({ page, server, owner, site }, use) {
+    await server.setPlan(owner, 'studio');
+    const sam = await server.signIn('sam@example.com');
+    await server.setMember(owner, sam, [site.id]);
+    const app = new AppPage(page);
+    await app.signInToInbox(server, sam.email);
+    await untilLive(page);
+    await use({ app, loseSite: () => server.setMember(owner, sam, []) });
+  },
 });
-
-/** An empty list is shown only once the socket is up and the first page has come. */
-const untilLive = (page) => expect(page.getByText(/^No conversations yet/)).toBeVisible();
-
-const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
 test('with A open, a tap on the notification for B opens B, and Back leads to the Inbox', async ({
   app,
   page,
   tray,
+  ana,
   newVisitor,
 }) => {
-  await untilLive(page);
-  const ana = await newVisitor({ name: 'Ana' });
   const ben = await newVisitor({ name: 'Ben' });
   await ana.send('From Ana');
   await app.openConversation('From Ana');
@@ -39,7 +56,7 @@ test('with A open, a tap on the notification for B opens B, and Back leads to th
     .poll(() => tray.raised())
     .toEqual(['Ana · Linen & Co: From Ana', 'Ben · Linen & Co: From Ben']);
 
-  await tray.tapNewest();
+  expect(await tray.tapNewest()).toEqual([]);
   await expect(app.message('From Ben')).toBeVisible();
   await expect.poll(() => tray.openCount()).toBe(0);
   await page.getByRole('button', { name: 'Back' }).click();
@@ -47,28 +64,44 @@ test('with A open, a tap on the notification for B opens B, and Back leads to th
   await expect(app.row('Ana')).toBeVisible();
 });
 
+test('with no tab of the app left, a tap opens the thread in a new one', async ({
+  app,
+  page,
+  tray,
+  ana,
+}) => {
+  await ana.send('From Ana');
+  await expect.poll(() => tray.openCount()).toBe(1);
+  await page.goto('about:blank');
+  const [address] = await tray.tapNewest();
+  await page.goto(address);
+  await expect(app.message('From Ana')).toBeVisible();
+});
+
 test('what came while the socket was down is announced once, and not again on reload', async ({
   app,
   page,
   link,
   tray,
+  ana,
   newVisitor,
 }) => {
-  await untilLive(page);
-  const ana = await newVisitor({ name: 'Ana' });
   await ana.send('Live');
   await expect(app.row('Live')).toBeVisible();
   link.cut();
   await expect(page.getByText(/^Offline/)).toBeVisible();
-  await (await newVisitor({ name: 'Ben' })).send('Missed');
+  const ben = await newVisitor({ name: 'Ben' });
+  await ben.send('Missed');
+  await ben.send('Missed too');
   link.restore();
-  await expect(app.row('Missed')).toBeVisible();
+  await expect.poll(() => tray.openCount()).toBe(3);
   await ana.send('Live again');
   await expect
     .poll(() => tray.raised())
     .toEqual([
       'Ana · Linen & Co: Live',
       'Ben · Linen & Co: Missed',
+      'Ben · Linen & Co: Missed too',
       'Ana · Linen & Co: Live again',
     ]);
 
@@ -82,9 +115,7 @@ test('what came while the socket was down is announced once, and not again on re
 test.describe('before the browser has been asked', () => {
   test.use({ permission: 'default' });
 
-  test('permission is asked from a tap', async ({ app, page, tray, newVisitor }) => {
-    await untilLive(page);
-    const ana = await newVisitor({ name: 'Ana' });
+  test('permission is asked from a tap', async ({ app, page, tray, ana }) => {
     await ana.send('Before');
     await expect(app.row('Before')).toBeVisible();
     await page.getByRole('button', { name: 'Turn on' }).click();
@@ -105,38 +136,29 @@ test.describe('with permission denied', () => {
 });
 
 test('a lost site takes its rows and cache with it, and leaves the unsent text to copy', async ({
+  member: { app, loseSite },
   page,
-  context,
-  server,
   link,
-  owner,
-  site,
   tray,
-  newVisitor,
+  ana,
 }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await server.setPlan(owner, 'studio');
-  const member = await server.signIn('sam@example.com');
-  await server.setMember(owner, member, [site.id]);
-  const ana = await newVisitor({ name: 'Ana' });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await ana.send('A private question');
-  const app = new AppPage(page);
-  await app.signIn(server, member.email);
-  await app.tab('Inbox').click();
+  await expect.poll(() => tray.openCount()).toBe(1);
   await app.openConversation('Ana');
-  await expect.poll(() => storedText(page)).toContain('A private question');
+  await expect.poll(() => app.storedText()).toContain('A private question');
 
   link.cut();
   await app.reply('A long answer');
   await app.replyBox.fill('Half a thought');
   await page.getByRole('button', { name: 'Back' }).click();
-  await server.setMember(owner, member, []);
+  await loseSite();
   link.restore();
 
   await expect(page.getByText('2 replies were not sent')).toBeVisible();
   await expect(app.row('Ana')).toHaveCount(0);
   await ana.send('Anyone?');
-  await expect.poll(() => storedText(page)).not.toContain('A private question');
+  await expect.poll(() => app.storedText()).not.toContain('A private question');
 
   await page.getByRole('button', { name: 'Review' }).click();
   await page.getByRole('button', { name: 'Copy' }).first().click();
@@ -146,30 +168,21 @@ test('a lost site takes its rows and cache with it, and leaves the unsent text t
   await expect(page.getByText('Half a thought')).toBeVisible();
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText(/not sent/)).toBeHidden();
-  expect(await tray.raised()).toEqual([]);
+  expect(await tray.raised()).toEqual(['Ana · Linen & Co: A private question']);
   expect(await ana.replies()).toEqual([]);
 });
 
 test('a site lost with the socket open goes at once, and nothing more arrives', async ({
+  member: { app, loseSite },
   page,
-  server,
-  owner,
-  site,
   tray,
-  newVisitor,
+  ana,
 }) => {
-  await server.setPlan(owner, 'studio');
-  const member = await server.signIn('sam@example.com');
-  await server.setMember(owner, member, [site.id]);
-  const app = new AppPage(page);
-  await app.signIn(server, member.email);
-  await app.tab('Inbox').click();
-  await untilLive(page);
-  const ana = await newVisitor({ name: 'Ana' });
   await ana.send('Before');
   await expect(page).toHaveTitle(/^\(1\) /);
+  await expect.poll(() => tray.openCount()).toBe(1);
 
-  await server.setMember(owner, member, []);
+  await loseSite();
   await expect(app.row('Ana')).toHaveCount(0);
   await ana.send('After');
   await expect(page).not.toHaveTitle(/^\(/);
@@ -177,25 +190,18 @@ test('a site lost with the socket open goes at once, and nothing more arrives', 
   expect(await tray.raised()).toEqual(['Ana · Linen & Co: Before']);
 });
 
-test('after signing out nothing arrives, and nothing is left', async ({
-  app: _app,
-  page,
-  tray,
-  newVisitor,
-}) => {
-  await untilLive(page);
-  const ana = await newVisitor({ name: 'Ana' });
+test('after signing out nothing arrives, and nothing is left', async ({ app, page, tray, ana }) => {
   await ana.send('A private question');
   await expect(page).toHaveTitle(/^\(1\) /);
-  await expect.poll(() => storedText(page)).toContain('A private question');
+  await expect.poll(() => tray.openCount()).toBe(1);
+  await expect.poll(() => app.storedText()).toContain('A private question');
 
-  await page.getByRole('button', { name: 'Menu' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  const sheet = await app.openSignOut();
+  await sheet.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('textbox', { name: /email/i })).toBeVisible();
   await ana.send('After');
   await expect(page).not.toHaveTitle(/^\(/);
-  await expect.poll(() => storedText(page)).not.toContain('A private question');
+  await expect.poll(() => app.storedText()).not.toContain('A private question');
   expect(await tray.raised()).toEqual(['Ana · Linen & Co: A private question']);
-  expect(await tray.openCount()).toBe(0);
+  await expect.poll(() => tray.openCount()).toBe(0);
 });

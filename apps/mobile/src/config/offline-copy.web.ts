@@ -1,14 +1,19 @@
 import { WEBSITE_PATH } from './website-path';
 
+/** Browsers offer service workers on HTTPS and localhost only. */
+export const HAS_SERVICE_WORKER = !__DEV__ && 'serviceWorker' in navigator;
+
 /** Keeps the files of this build, so that the website opens without a network. */
 export function keepOfflineCopy(): void {
-  // Browsers offer service workers on HTTPS and localhost only.
-  if (__DEV__ || !('serviceWorker' in navigator)) return;
-  copyThisBuild().catch(console.warn);
+  if (!HAS_SERVICE_WORKER) return;
+  const home = `${location.origin}${WEBSITE_PATH}/`;
+  copyThisBuild(home)
+    // The worker also shows notifications, so it is needed even if there is no room for the copy.
+    .finally(() => navigator.serviceWorker.register(`${home}service-worker.js`))
+    .catch(console.warn);
 }
 
-async function copyThisBuild(): Promise<void> {
-  const home = `${location.origin}${WEBSITE_PATH}/`;
+async function copyThisBuild(home: string): Promise<void> {
   // Scripts are named by their content, so their names identify the build.
   const scripts = [...document.scripts].map(({ src }) => src).filter((src) => src.startsWith(home));
   const build = scripts.find((src) => src.includes('/index-')) ?? home;
@@ -22,7 +27,6 @@ async function copyThisBuild(): Promise<void> {
       if (url.startsWith(home)) addOnce(cache, url).catch(console.warn);
     }
   }).observe({ type: 'resource', buffered: true });
-  await navigator.serviceWorker.register(`${home}service-worker.js`);
 }
 
 const seen = new Set<string>();

@@ -1,20 +1,31 @@
+import { HAS_SERVICE_WORKER } from '../config/offline-copy.web';
 import type { Notifier } from './notifier-types';
 
 const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'denied' } as const;
 
-/** The newest notification of each conversation. */
-const shown = new Map<string, Notification>();
-const tapHandlers = new Set<(conversationId: string) => void>();
+/** What a notification carries, and what public/service-worker.js posts when it is tapped. */
+interface Target {
+  conversationId: string;
+}
 
-// Android's browsers have the constructor, but it throws: they notify from service workers only.
-const isSupported = (): boolean =>
-  'Notification' in window && window.isSecureContext && !/Android/.test(navigator.userAgent);
+const IS_SUPPORTED = HAS_SERVICE_WORKER && 'Notification' in window;
+
+/**
+ * Notifications go through the service worker, because `new Notification` throws on Android. Calls
+ * take turns, across tabs: Chromium loses track of one that is shown while they are being listed.
+ */
+async function withWorker(
+  use: (worker: ServiceWorkerRegistration) => Promise<void>,
+): Promise<void> {
+  const worker = await navigator.serviceWorker.ready;
+  await navigator.locks.request('live-chat-notifications', () => use(worker));
+}
 
 export const notifier: Notifier = {
   prepare: () => Promise.resolve(),
 
   readPermission() {
-    return Promise.resolve(isSupported() ? PERMISSIONS[Notification.permission] : 'unsupported');
+    return Promise.resolve(IS_SUPPORTED ? PERMISSIONS[Notification.permission] : 'unsupported');
   },
 
   async requestPermission() {
@@ -22,29 +33,25 @@ export const notifier: Notifier = {
   },
 
   show({ id, conversationId, title, body }) {
+    const data: Target = { conversationId };
     // Under one tag, the browser shows a message once however many tabs report it.
-    const notification = new Notification(title, { body, tag: id });
-    notification.onclick = () => {
-      window.focus();
-      tapHandlers.forEach((handler) => handler(conversationId));
-    };
-    shown.get(conversationId)?.close();
-    shown.set(conversationId, notification);
-    return Promise.resolve();
+    return withWorker((worker) => worker.showNotification(title, { body, tag: id, data }));
   },
 
-  dismiss(isStale) {
-    for (const [conversationId, notification] of shown) {
-      if (!isStale(conversationId)) continue;
-      notification.close();
-      shown.delete(conversationId);
-    }
-    return Promise.resolve();
+  async dismiss(isStale) {
+    if (!IS_SUPPORTED) return;
+    await withWorker(async (worker) => {
+      for (const notification of await worker.getNotifications()) {
+        if (isStale((notification.data as Target).conversationId)) notification.close();
+      }
+    });
   },
 
   onTap(handler) {
-    tapHandlers.add(handler);
-    return () => tapHandlers.delete(handler);
+    if (!IS_SUPPORTED) return () => {};
+    const follow = ({ data }: MessageEvent<Target>): void => handler(data.conversationId);
+    navigator.serviceWorker.addEventListener('message', follow);
+    return () => navigator.serviceWorker.removeEventListener('message', follow);
   },
 
   async showUnreadCount(count) {
