@@ -207,3 +207,51 @@ test('on a wide screen the keyboard walks the list and opens a row', async ({
   await expect(app.message('Question 1')).toBeVisible();
   await expect(rowOf(page, 'Guest 2')).toHaveAttribute('aria-current', 'false');
 });
+
+test('under Unread, focus passes to the next row when the opened one leaves', async ({
+  app,
+  page,
+  newVisitor,
+}) => {
+  await page.setViewportSize({ width: 1360, height: 780 });
+  await fillInbox(newVisitor, 4);
+  await filter(page, 'Unread').click();
+  await expect(page.getByTestId('inbox-row')).toHaveCount(4);
+  await rowOf(page, 'Guest 4').press('ArrowDown');
+  for (const next of ['Guest 2', 'Guest 1', 'Guest 4']) {
+    await page.keyboard.press('Enter');
+    await expect(rowOf(page, next)).toBeFocused();
+  }
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('All caught up')).toBeVisible();
+  await expect(page.getByTestId('inbox-list').locator('..').locator(':focus')).toContainText(
+    'All caught up',
+  );
+  await expect(app.message('Question 4')).toBeVisible();
+});
+
+test('a row that leaves the list takes no focus from the reply box', async ({
+  app,
+  page,
+  newVisitor,
+}) => {
+  await page.setViewportSize({ width: 1360, height: 780 });
+  const [first] = await fillInbox(newVisitor, 2);
+  await filter(page, 'Unread').click();
+  await app.openConversation('Guest 1');
+  await app.replyBox.focus();
+  await first.send('One more thing');
+  await expect(app.message('One more thing')).toBeVisible();
+  await expect(app.row('Guest 1')).toHaveCount(0);
+  await expect(app.replyBox).toBeFocused();
+});
+
+test('an unread row shows its draft beside the new message', async ({ app, page, newVisitor }) => {
+  const [visitor] = await fillInbox(newVisitor, 1);
+  await app.openConversation('Guest 1');
+  await app.replyBox.fill('We can send it on Monday, if that suits you');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(app.replyBox).toBeHidden();
+  await visitor.send('And do you also have it in a larger size?');
+  await expect(app.row('Guest 1')).toHaveAccessibleName(/larger size\? Draft: We can.* unread/);
+});

@@ -66,11 +66,11 @@ test('a row shows a draft, typing, a queued reply and a failed one', async () =>
   expect(row('Ana')).toHaveTextContent(/Not sent: We can/);
 });
 
-test('an old draft does not hide what the visitor has just written', async () => {
+test('an unread row shows both what the visitor wrote and the draft', async () => {
   const app = await show([chatWith('Ana')]);
   act(() => app.client.drafts.set('Ana', 'We can'));
   await write(app, 'Ana', 'Hello?');
-  expect(row('Ana')).toHaveTextContent(/Hello\?/);
+  expect(row('Ana')).toHaveTextContent(/Hello\?.*Draft: We can/);
 });
 
 test('a message renders its own row and no other', async () => {

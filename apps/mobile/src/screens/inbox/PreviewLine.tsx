@@ -29,9 +29,17 @@ export function PreviewLine({ preview, isUnread }: Props): ReactElement {
         )}
         {text}
       </Text>
+      {preview.aside && (
+        <Text variant="small" tone="accent" numberOfLines={1} style={styles.aside}>
+          {preview.aside}
+        </Text>
+      )}
     </>
   );
 }
 
-// Right-to-left text would otherwise move to the far side of the row.
-const styles = StyleSheet.create({ words: { flex: 1, textAlign: 'left' } });
+const styles = StyleSheet.create({
+  // Right-to-left text would otherwise move to the far side of the row.
+  words: { flex: 1, textAlign: 'left' },
+  aside: { maxWidth: '40%' },
+});

@@ -13,6 +13,8 @@ export interface RowPreview {
   prefixTone?: Tone;
   text: string;
   tone?: Tone;
+  /** The draft, when something more pressing has the line. */
+  aside?: string;
 }
 
 export interface RowActivity {
@@ -33,15 +35,17 @@ export function messageLine(
   return oneLine(text) || (attachment ? t(`inbox.row.${attachment}`) : '');
 }
 
-/** The most pressing thing wins. A draft never hides what a visitor has just written. */
+/** The most pressing thing leads. A draft never hides what a visitor has just written. */
 export function rowPreview(activity: RowActivity, userId: string, t: Translate): RowPreview {
-  const { conversation, typist, unsent, draft = '' } = activity;
-  if (unsent) return unsentPreview(unsent, t);
-  if (typist) return { text: typingLine(typist, t), tone: 'agent' };
-  if (draft.trim() !== '' && conversation.unreadForTeam === 0) {
-    return { prefix: t('inbox.row.draft'), prefixTone: 'accent', text: oneLine(draft) };
-  }
-  return lastMessagePreview(conversation, userId, t);
+  const { conversation, typist, unsent } = activity;
+  const draft = oneLine(activity.draft ?? '');
+  const prefix = t('inbox.row.draft');
+  const aside = draft ? `${prefix} ${draft}` : undefined;
+  if (unsent) return { ...unsentPreview(unsent, t), aside };
+  if (typist) return { text: typingLine(typist, t), tone: 'agent', aside };
+  if (draft && conversation.unreadForTeam === 0)
+    return { prefix, prefixTone: 'accent', text: draft };
+  return { ...lastMessagePreview(conversation, userId, t), aside };
 }
 
 function unsentPreview({ failure, text, file }: OutboxEntry, t: Translate): RowPreview {

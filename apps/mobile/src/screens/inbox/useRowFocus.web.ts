@@ -48,6 +48,12 @@ export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus 
     return () => document.removeEventListener('keydown', listener);
   }, []);
 
+  useFocusHandover(ids, (heir) => {
+    wanted.current = heir;
+    if (heir === undefined) focusEmptyList(list);
+    else focusWanted();
+  });
+
   // A row that has scrolled away may be recycled, and would take the Tab stop with it.
   const onViewableItemsChanged = useCallback<NonNullable<RowFocus['onViewableItemsChanged']>>(
     ({ viewableItems }) =>
@@ -64,4 +70,34 @@ export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus 
     onViewableItemsChanged,
     onCommitLayoutEffect: focusWanted,
   };
+}
+
+/** When the focused row leaves the list, names the row that takes its place, if any is left. */
+function useFocusHandover(ids: readonly string[], handOver: (heir?: string) => void): void {
+  // Noted beforehand, because a row's element is removed or recycled as the row leaves.
+  const focusedElementId = useRef<string>(undefined);
+  useEffect(() => {
+    const note = (): void => void (focusedElementId.current = document.activeElement?.id);
+    // A click on something that cannot take focus ends it, without a `focusin`.
+    const events = ['focusin', 'click'];
+    events.forEach((name) => document.addEventListener(name, note, true));
+    return () => events.forEach((name) => document.removeEventListener(name, note, true));
+  }, []);
+
+  const previousIds = useRef(ids);
+  const onIdsChange = useEffectEvent(() => {
+    const isFocused = (id: string): boolean => rowElementId(id) === focusedElementId.current;
+    const index = previousIds.current.findIndex(isFocused);
+    previousIds.current = ids;
+    if (index >= 0 && !ids.some(isFocused)) handOver(ids[index] ?? ids.at(-1));
+  });
+  useEffect(() => onIdsChange(), [ids]);
+}
+
+/** So that Tab goes on from here, and not from the top of the page. */
+function focusEmptyList(list: RowListRef): void {
+  const element: unknown = list.current?.getScrollableNode();
+  if (!(element instanceof HTMLElement)) return;
+  element.tabIndex = -1;
+  element.focus();
 }
