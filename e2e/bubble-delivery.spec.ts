@@ -17,12 +17,25 @@ test('replies missed while the link was cut arrive in order, with no tap', async
   await expect(chat.page.getByText('Offline')).toBeHidden();
 });
 
-test('messages go both ways after the server restarts', async ({ chat, team, server }) => {
-  await server.restart();
+test('after a server restart, a message each way arrives within 3 s of reconnecting', async ({
+  chat,
+  team,
+  server,
+}) => {
+  await server.stop();
+  await expect(chat.page.getByRole('status')).toContainText('Offline');
   await chat.send('Are you there?');
+  const socketAnswered = new Promise<number>((resolve) => {
+    chat.page.on('websocket', (socket) => socket.once('framereceived', () => resolve(Date.now())));
+  });
+  await server.restart();
+  team.reconnect();
+  const reconnectedAt = await socketAnswered;
+
   await expect.poll(() => team.visitorTexts()).toEqual(['hi', 'Are you there?']);
   await team.reply('Yes');
   await expect(texts(chat)).toHaveText(['hi', 'Are you there?', 'Yes']);
+  expect(Date.now() - reconnectedAt).toBeLessThan(3000);
 });
 
 test('a lost acknowledgement and a reload double nothing', async ({ chat, team, link }) => {

@@ -43,6 +43,31 @@ test('an 11 MB PDF is refused, a 12 MB photo compressed, and a HEIC photo downlo
   expect((await download).suggestedFilename()).toBe('a.heic');
 });
 
+test('an upload shows its progress, until the file is sent', async ({ chat, team }) => {
+  const devtools = await chat.page.context().newCDPSession(chat.page);
+  const limitUploads = (uploadThroughput: number) =>
+    devtools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+  await devtools.send('Network.enable');
+  await limitUploads(MB / 16);
+  await attach(chat, pdf(2 * MB));
+
+  const bar = chat.page.getByRole('progressbar', { name: 'order.pdf' });
+  const progress = () => bar.evaluate(({ value }: HTMLProgressElement) => value);
+  await expect.poll(progress).toBeGreaterThan(0);
+  const earlier = await progress();
+  await expect.poll(progress).toBeGreaterThan(earlier);
+  expect(await progress()).toBeLessThan(1);
+
+  await limitUploads(-1);
+  await expect(bar).toBeHidden();
+  await expect.poll(() => sentFiles(team)).toMatchObject([{ name: 'order.pdf', size: 2 * MB }]);
+});
+
 test('a file queued offline outlives the page, and its bytes go once it is sent', async ({
   chat,
   team,

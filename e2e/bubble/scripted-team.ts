@@ -20,6 +20,11 @@ export class ScriptedTeam {
     });
   }
 
+  /** At once, without waiting out the backoff. */
+  reconnect() {
+    this.socket.disconnect().connect();
+  }
+
   async conversations() {
     return (await this.get<Page<Conversation>>('/conversations')).items;
   }
