@@ -6,6 +6,7 @@ import {
   type MessageQuery,
 } from '@live-chat/protocol';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { Chore } from './chore';
 import { Timeline, type TimelineSnapshot } from './timeline';
 import { Alarm } from './timing';
@@ -142,14 +143,13 @@ export class Thread {
   }
 
   private publish(statusIfEmpty = this.store.getState().status): void {
-    const previous = this.store.getState().messages;
+    const state = this.store.getState();
     const messages = this.timeline.messages();
-    const isSame =
-      messages.length === previous.length && messages.every((entry, i) => entry === previous[i]);
-    this.store.setState({
-      messages: isSame ? previous : messages,
+    const next: ThreadState = {
+      messages: shallow(messages, state.messages) ? state.messages : messages,
       hasOlder: this.timeline.hasOlder,
       status: this.timeline.revision === null ? statusIfEmpty : 'ready',
-    });
+    };
+    if (!shallow(next, state)) this.store.setState(next);
   }
 }

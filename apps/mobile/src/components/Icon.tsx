@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { iconPaths, type IconName } from './icon-paths';
 
 export type { IconName };
 
 /** On the web, long text beside an icon would otherwise squeeze it. */
-const RIGID = { flexShrink: 0 };
+const styles = StyleSheet.create({ rigid: { flexShrink: 0 } });
 
 interface IconProps {
   name: IconName;
@@ -14,9 +15,9 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside an icon carries its meaning for screen readers. */
-export function Icon({ name, color, size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 22 }: IconProps): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" style={RIGID} aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={styles.rigid} aria-hidden>
       <Path
         d={iconPaths[name].join('')}
         fill="none"
@@ -27,4 +28,4 @@ export function Icon({ name, color, size = 22 }: IconProps): ReactElement {
       />
     </Svg>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { useTheme, type Theme } from '../theme';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { makeStyles, type Theme } from '../theme';
 
 const TONE_COLORS = {
   primary: 'text',
@@ -28,16 +28,26 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const { typeScale, colors, fonts } = useTheme();
+  const [variants, tones, weights] = [useVariants(), useTones(), useWeights()];
   return (
     <NativeText
-      style={[
-        typeScale[variant],
-        { color: colors[TONE_COLORS[tone]] },
-        weight && { fontFamily: fonts[weight] },
-        style,
-      ]}
+      style={[variants[variant], tones[tone], weight && weights[weight], style]}
       {...props}
     />
   );
+}
+
+// In style sheets, which the website turns into classes: inline styles cost time on every render.
+const useVariants = makeStyles(({ typeScale }) => styleEach(typeScale, (type) => ({ ...type })));
+const useTones = makeStyles(({ colors }) =>
+  styleEach(TONE_COLORS, (name) => ({ color: colors[name] })),
+);
+const useWeights = makeStyles(({ fonts }) => styleEach(fonts, (fontFamily) => ({ fontFamily })));
+
+function styleEach<Key extends string, Value>(
+  values: Record<Key, Value>,
+  styleOf: (value: Value) => TextStyle,
+): Record<Key, TextStyle> {
+  const styles = Object.entries<Value>(values).map(([key, value]) => [key, styleOf(value)]);
+  return Object.fromEntries(styles) as Record<Key, TextStyle>;
 }

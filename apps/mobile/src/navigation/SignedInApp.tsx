@@ -55,9 +55,13 @@ function SidebarNavigator(): ReactElement {
   const isOpen = choice ?? hasRoom;
   const dock = useMemo(() => ({ isOpen, toggle: () => setChoice(!isOpen) }), [isOpen]);
 
+  const isDocked = isWide && isOpen;
+  // The drawer asks for its content at every navigation.
+  const sidebar = useMemo(() => <Sidebar isDocked={isDocked} />, [isDocked]);
+
   return (
     <Drawer.Navigator
-      drawerContent={() => <Sidebar isDocked={isWide && isOpen} />}
+      drawerContent={() => sidebar}
       screenOptions={{
         headerShown: false,
         // A swipe from the edge means Back.

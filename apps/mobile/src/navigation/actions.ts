@@ -11,7 +11,9 @@ export function runWaitingNavigation(): void {
 
 /** Shows a tab, with at most one screen over it, so that Back always leads to its list. */
 function show(tab: keyof TabRoutes, ...detail: NavigationAction[]): void {
-  waiting = [DrawerActions.closeDrawer(), StackActions.popTo('Home', { screen: tab }), ...detail];
+  const isOnTab = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === tab;
+  const toTab = isOnTab ? [] : [StackActions.popTo('Home', { screen: tab })];
+  waiting = [DrawerActions.closeDrawer(), ...toTab, ...detail];
   runWaitingNavigation();
 }
 

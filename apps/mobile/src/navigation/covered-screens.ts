@@ -11,7 +11,10 @@ export const DETACH_COVERED_SCREENS = Platform.OS !== 'web';
 // Tabs follow this switch. Their `detachInactiveScreens` would also drop the screen's layout.
 if (!DETACH_COVERED_SCREENS) enableScreens(false);
 
-const hidden = Platform.select({ web: { visibility: 'hidden' } });
+// Hiding restyles every element of the screen, so it waits until the one above has been drawn.
+const hidden = Platform.select({
+  web: { visibility: 'hidden', transitionProperty: 'visibility', transitionDelay: '200ms' },
+});
 
 /** Takes a covered screen that stays attached out of the keyboard's tab order. */
 export function hideIfCovered(

@@ -1,6 +1,6 @@
 import type { Message } from '@live-chat/protocol';
 import type { OutboxEntry } from '@live-chat/sync';
-import { buildRows, reuseRows } from '../../src/screens/conversation/list/build-rows';
+import { buildRows, buildTail, reuseRows } from '../../src/screens/conversation/list/build-rows';
 import type { RowSource } from '../../src/screens/conversation/list/rows';
 import { aMessage as entry } from '../support/records';
 
@@ -22,25 +22,31 @@ const unsent = (clientId: string, fields: Partial<OutboxEntry> = {}): OutboxEntr
   ...fields,
 });
 
-const rowsOf = (source: Partial<RowSource>) =>
-  buildRows({
-    messages: [],
-    queued: [],
-    hasOlder: false,
-    unreadAfter: null,
-    seenByVisitorSeq: 0,
-    userId: 'me',
-    locale: 'en',
-    showsOriginals: false,
-    isOffline: false,
-    ...source,
-  });
+type Thread = Partial<RowSource> & { queued?: OutboxEntry[] };
 
-const outline = (source: Partial<RowSource>) =>
+const sourceOf = (thread: Thread): RowSource => ({
+  messages: [],
+  hasOlder: false,
+  unreadAfter: null,
+  seenByVisitorSeq: 0,
+  userId: 'me',
+  locale: 'en',
+  showsOriginals: false,
+  isOffline: false,
+  ...thread,
+});
+
+/** The list and its tail, as one sequence that reads as the screen does. */
+function rowsOf(thread: Thread) {
+  const { captioned, rows } = buildTail(sourceOf(thread), thread.queued ?? []);
+  const listed = buildRows(sourceOf(thread)).slice(0, -1);
+  return [...listed.map((row) => (row.key === captioned?.key ? captioned : row)), ...rows];
+}
+
+const outline = (source: Thread) =>
   rowsOf(source).map((row) => (row.kind === 'message' ? row.text : row.kind));
-const messageRows = (source: Partial<RowSource>) =>
-  rowsOf(source).filter((row) => row.kind === 'message');
-const captions = (source: Partial<RowSource>) =>
+const messageRows = (source: Thread) => rowsOf(source).filter((row) => row.kind === 'message');
+const captions = (source: Thread) =>
   messageRows(source).map((row) => (row.endsGroup ? (row.delivery ?? 'time') : '-'));
 
 test('draws a line for each day, and "new" above the visitor’s first unread message', () => {
@@ -53,14 +59,13 @@ test('draws a line for each day, and "new" above the visitor’s first unread me
     'unread',
     'line 3',
     'line 4',
-    'end',
   ]);
 });
 
 test('draws no "new" line while the first unread message may be further back', () => {
   const source = { messages: [entry(5)], hasOlder: true };
-  expect(outline({ ...source, unreadAfter: 2 })).toEqual(['line 5', 'end']);
-  expect(outline({ ...source, unreadAfter: 4 })).toEqual(['unread', 'line 5', 'end']);
+  expect(outline({ ...source, unreadAfter: 2 })).toEqual(['line 5']);
+  expect(outline({ ...source, unreadAfter: 4 })).toEqual(['unread', 'line 5']);
 });
 
 test('shows every change of state but the ordinary opening', () => {
@@ -71,7 +76,7 @@ test('shows every change of state but the ordinary opening', () => {
     entry(2),
     change(3, { from: 'agent', to: 'needs_human', reason: 'asked_for_person' }),
   ];
-  expect(outline({ messages })).toEqual(['day', 'line 2', 'change', 'end']);
+  expect(outline({ messages })).toEqual(['day', 'line 2', 'change']);
 });
 
 test('groups one author’s messages until five minutes pass', () => {
@@ -113,7 +118,7 @@ test('parts sent from queued replies only while offline', () => {
 test('keeps one row under one key as a reply passes from the queue to the thread', () => {
   const queued = [unsent('a')];
   const messages = [reply(1, { clientId: 'a' })];
-  const keys = (source: Partial<RowSource>) => messageRows(source).map(({ key }) => key);
+  const keys = (source: Thread) => messageRows(source).map(({ key }) => key);
   expect([keys({ queued }), keys({ queued, messages }), keys({ messages })]).toEqual([
     ['a'],
     ['a'],
@@ -128,7 +133,7 @@ test('does not take someone else’s message with the same client id for a queue
 
 test('puts a reply queued under a slow clock last, with no line for yesterday', () => {
   const source = { messages: [entry(1)], queued: [unsent('a', at(NOON - DAY))] };
-  expect(outline(source)).toEqual(['day', 'line 1', 'a', 'end']);
+  expect(outline(source)).toEqual(['day', 'line 1', 'a']);
 });
 
 test('shows the reader’s translation, and the original on request or where it failed', () => {
@@ -137,7 +142,7 @@ test('shows the reader’s translation, and the original on request or where it 
     entry(2, { text: 'Vale', translations: { en: null } }),
     reply(3, { text: 'Claro', translations: { en: 'Sure' } }),
   ];
-  const shown = (source: Partial<RowSource>) =>
+  const shown = (source: Thread) =>
     messageRows({ messages, ...source }).map((row) => `${row.text} ${row.translation}`);
   expect(shown({})).toEqual(['Hello shown', 'Vale failed', 'Claro none']);
   expect(shown({ locale: 'fr' })).toEqual(['Salut shown', 'Vale none', 'Claro none']);
@@ -150,10 +155,14 @@ test('leaves the rows already shown as they were when history arrives', () => {
   expect(rowsOf({ messages }).slice(-before.length)).toEqual(before);
 });
 
-test('makes new objects only for the rows that a message changes', () => {
+test('makes a new object only for a message that continues a group', () => {
   const messages = Array.from({ length: 5000 }, (_, index) => entry(index + 1));
-  const before = rowsOf({ messages });
-  const after = reuseRows(before, rowsOf({ messages: [...messages, reply(5001)] }));
+  const before = buildRows(sourceOf({ messages }));
   const held = new Set(before);
-  expect(after.filter((row) => !held.has(row)).map(({ key }) => key)).toEqual(['client-5001']);
+  const changedBy = (message: Message) =>
+    reuseRows(before, buildRows(sourceOf({ messages: [...messages, message] })))
+      .filter((row) => !held.has(row))
+      .map(({ key }) => key);
+  expect(changedBy(entry(5001))).toEqual(['5001']);
+  expect(changedBy(reply(5001))).toEqual(['5000', 'client-5001']);
 });

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -24,9 +24,12 @@ export function ConversationPane(props: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.pane}>
-      <KeyboardFrame>
-        <OpenConversation key={props.conversationId} {...props} />
-      </KeyboardFrame>
+      <View style={styles.contained}>
+        {' '}
+        <KeyboardFrame>
+          <OpenConversation key={props.conversationId} {...props} />
+        </KeyboardFrame>
+      </View>
     </View>
   );
 }
@@ -69,4 +72,6 @@ function OpenConversation({ conversationId, onBack }: Props): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   pane: { flex: 1, backgroundColor: colors.canvas },
+  // A browser then lays out the pane alone when something in it changes.
+  contained: { position: 'absolute', inset: 0, ...Platform.select({ web: { contain: 'strict' } }) },
 }));

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useRef, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { useStore } from 'zustand';
 import { Spinner } from '../../components/Spinner';
@@ -21,12 +21,17 @@ interface Props {
   onRefresh: () => void;
 }
 
-export function InboxList({ isRefreshing, onRefresh }: Props): ReactElement {
+export function InboxList(props: Props): ReactElement {
+  // The thread that is opening is drawn first.
+  return <Rows {...props} openId={useDeferredValue(useOpenConversationId())} />;
+}
+
+const Rows = memo(function Rows(props: Props & { openId: string | null }): ReactElement {
+  const { isRefreshing, onRefresh, openId } = props;
   const { colors } = useTheme();
   const { inbox, link } = useTeamClient();
   const { ids, hasMore, status } = useStore(inbox.store);
   const isOnline = useStore(link.store, ({ online }) => online);
-  const openId = useOpenConversationId();
   const list = useRef<FlashListRef<string>>(null);
   const { tabStop, onRowFocus, ...focusListeners } = useRowFocus(ids, list);
 
@@ -72,4 +77,4 @@ export function InboxList({ isRefreshing, onRefresh }: Props): ReactElement {
       }
     />
   );
-}
+});

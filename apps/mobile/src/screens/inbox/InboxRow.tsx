@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
@@ -11,7 +11,7 @@ import { makeStyles } from '../../theme';
 import { ageLabel } from './age-label';
 import { PreviewLine } from './PreviewLine';
 import { rowElementId } from './row-focus';
-import { rowPreview } from './row-preview';
+import { rowPreview, type RowActivity } from './row-preview';
 import { useRowActivity } from './useRowActivity';
 import { VisitorAvatar } from './VisitorAvatar';
 import { visitorInitials, visitorLabel } from './visitor-label';
@@ -24,20 +24,27 @@ interface Props {
 }
 
 export const InboxRow = memo(function InboxRow(props: Props): ReactElement | null {
-  const { conversationId, isOpen, tabIndex, onFocus } = props;
+  const activity = useRowActivity(props.conversationId, props.isOpen);
+  const deferred = useDeferredValue(activity);
+  // The open conversation's row repeats its thread, which is drawn first.
+  const mayLag = props.isOpen && deferred?.conversation.id === props.conversationId;
+  const shown = mayLag ? deferred : activity;
+  return shown ? <RowFace {...props} activity={shown} /> : null;
+});
+
+const RowFace = memo(function RowFace(props: Props & { activity: RowActivity }): ReactElement {
+  const { conversationId, activity, isOpen, tabIndex, onFocus } = props;
   const t = useStrings();
   const styles = useStyles();
   const locale = useLocale();
   const now = useNow();
   const user = useSignedInUser();
   const client = useTeamClient();
-  const activity = useRowActivity(conversationId, isOpen);
   const siteName = useStore(
     client.sites.store,
-    ({ items }) => items.find(({ id }) => id === activity?.conversation.siteId)?.name,
+    ({ items }) => items.find(({ id }) => id === activity.conversation.siteId)?.name,
   );
   const isOffline = useStore(client.link.store, (link) => link.showOffline);
-  if (!activity) return null;
 
   const { visitor, state, unreadForTeam, lastMessageAt } = activity.conversation;
   const name = visitorLabel(visitor, t);

@@ -1,4 +1,5 @@
 import type { OutboxEntry, Typist } from '@live-chat/sync';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useTeamClient } from '../../hooks/useTeamClient';
 import type { RowActivity } from './row-preview';
@@ -22,5 +23,8 @@ export function useRowActivity(id: string, isOpen: boolean): RowActivity | undef
   const unsent = useStore(client.outbox.store, ({ entries }) => pickUnsent(entries, id));
   // The open conversation's draft is in the composer, and changes with every key.
   const draft = useStore(client.drafts.store, (drafts) => (isOpen ? undefined : drafts[id]));
-  return conversation && { conversation, typist, unsent, draft };
+  return useMemo(
+    () => conversation && { conversation, typist, unsent, draft },
+    [conversation, typist, unsent, draft],
+  );
 }

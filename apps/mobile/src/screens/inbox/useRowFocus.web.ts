@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { rowElementId, type RowFocus, type RowListRef } from './row-focus';
 
 const DESTINATIONS: Record<string, (index: number, last: number) => number> = {
@@ -16,6 +16,9 @@ const rowElement = (id: string): HTMLElement | null => document.getElementById(r
  */
 export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus {
   const [current, setCurrent] = useState<string>();
+
+  // A press focuses its row too, and what the press opens is drawn first.
+  const onRowFocus = useCallback((id: string) => startTransition(() => setCurrent(id)), []);
 
   const wanted = useRef<string>(undefined);
 
@@ -66,7 +69,7 @@ export function useRowFocus(ids: readonly string[], list: RowListRef): RowFocus 
   const tabStop = current !== undefined && ids.includes(current) ? current : ids[0];
   return {
     tabStop,
-    onRowFocus: setCurrent,
+    onRowFocus,
     onViewableItemsChanged,
     onCommitLayoutEffect: focusWanted,
   };

@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import type { PickedFile } from '../../../attachments/picked-file';
 import { Icon } from '../../../components/Icon';
 import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
@@ -32,6 +33,15 @@ function Editor({ conversationId, placeholder }: Props): ReactElement {
   const frame = useRef<View>(null);
   const { text, files, tray, errors, canSend, type, send } = useReply(conversationId);
   const isDropTarget = useBrowserInput(frame, (picked) => tray.add(picked));
+  const addWhenPicked = useCallback(
+    (picking: Promise<PickedFile[]>) => {
+      picking.then(
+        (picked) => tray.add(picked),
+        () => tray.report({ kind: 'pickFailed' }),
+      );
+    },
+    [tray],
+  );
   return (
     <View ref={frame} style={styles.column}>
       {errors.length > 0 && (
@@ -47,12 +57,7 @@ function Editor({ conversationId, placeholder }: Props): ReactElement {
         isDropTarget={isDropTarget}
         onChangeText={type}
         onSend={send}
-        onPick={(picking) => {
-          picking.then(
-            (picked) => tray.add(picked),
-            () => tray.report({ kind: 'pickFailed' }),
-          );
-        }}
+        onPick={addWhenPicked}
       />
     </View>
   );

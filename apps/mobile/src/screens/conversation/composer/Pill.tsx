@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
 import { makeStyles, useTheme } from '../../../theme';
@@ -25,20 +25,25 @@ interface Props {
 
 export function Pill({ isLit, onLayout, children }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const isStill = useReducedMotion();
   return (
     <View onLayout={onLayout} style={[styles.pill, isLit && styles.lit]}>
-      {isLit && !isStill && (
-        <>
-          <Animated.View style={[styles.ring, { borderColor: colors.urgent }, SECOND_ACCENT]} />
-          <Animated.View style={[styles.ring, { borderColor: colors.presence }, THIRD_ACCENT]} />
-        </>
-      )}
+      {isLit && <Shimmer />}
       {children}
     </View>
   );
 }
+
+const Shimmer = memo(function Shimmer() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  if (useReducedMotion()) return null;
+  return (
+    <>
+      <Animated.View style={[styles.ring, { borderColor: colors.urgent }, SECOND_ACCENT]} />
+      <Animated.View style={[styles.ring, { borderColor: colors.presence }, THIRD_ACCENT]} />
+    </>
+  );
+});
 
 const useStyles = makeStyles(({ colors, radius, scheme }) => ({
   pill: {

@@ -1,14 +1,13 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { Platform, useWindowDimensions, type TextInput } from 'react-native';
 import type { PickedFile } from '../../../attachments/picked-file';
-import { pickDocuments, pickPhotos } from '../../../attachments/pickers';
-import { IconButton } from '../../../components/IconButton';
 import { useStrings } from '../../../i18n';
 import { useTheme } from '../../../theme';
 import { EmojiPicker } from './EmojiPicker';
 import { Pill, RING_WIDTH } from './Pill';
 import { ReplyInput } from './ReplyInput';
 import { SendButton } from './SendButton';
+import { Tools, type Opened } from './Tools';
 import { useCursor } from './useCursor';
 
 /** A little over Lexend's average at 16 px, so that the icons fold before the line wraps. */
@@ -28,26 +27,21 @@ interface Props {
 export function ReplyBar(props: Props): ReactElement {
   const { text, placeholder, canSend, isDropTarget, onChangeText, onPick, onSend } = props;
   const t = useStrings();
-  const { colors, size, space } = useTheme();
+  const { size, space } = useTheme();
   const { fontScale } = useWindowDimensions();
   const input = useRef<TextInput>(null);
   const cursor = useCursor();
   const [width, setWidth] = useState(Infinity);
   const [isFocused, setIsFocused] = useState(false);
-  /** What the user opened by hand. The next keystroke puts it away. */
-  const [opened, setOpened] = useState<'tools' | 'emoji' | null>(null);
+  const [opened, setOpened] = useState<Opened>(null);
 
   const room = width - 2 * RING_WIDTH - space.lg - UNFOLDED_BUTTONS * size.touch;
   const needsRoom = (line: string): boolean => line.length * LETTER_WIDTH * fontScale > room;
   const isFolded = opened === null && (needsRoom(text) || needsRoom(placeholder));
 
-  // So that Enter sends what was added. On a phone this would raise the keyboard unasked.
-  const focusInBrowser = (): void => {
-    if (Platform.OS === 'web') input.current?.focus();
-  };
   const insert = (emoji: string): void => {
     onChangeText(cursor.insertInto(text, emoji));
-    focusInBrowser();
+    focusInBrowser(input);
   };
   const type = (typed: string): void => {
     cursor.release();
@@ -59,12 +53,14 @@ export function ReplyBar(props: Props): ReactElement {
     onSend();
     input.current?.focus();
   };
-  const pickWith = (picker: () => Promise<PickedFile[]>) => (): void => {
-    setOpened(null);
-    onPick(picker());
-    focusInBrowser();
-  };
-  const tool = { size: 22, color: colors.secondaryText };
+  const pick = useCallback(
+    (picking: Promise<PickedFile[]>) => {
+      setOpened(null);
+      onPick(picking);
+      focusInBrowser(input);
+    },
+    [onPick],
+  );
 
   return (
     <>
@@ -83,33 +79,19 @@ export function ReplyBar(props: Props): ReactElement {
           onBlur={() => setIsFocused(false)}
           {...cursor.inputProps}
         />
-        {/* One button in both roles, so that unfolding by keyboard keeps the focus. */}
-        <IconButton
-          {...tool}
-          icon={isFolded ? 'plus' : 'emoji'}
-          label={t(isFolded ? 'composer.showTools' : 'composer.emoji')}
-          aria-expanded={opened === 'emoji'}
-          color={opened === 'emoji' ? colors.accentText : tool.color}
-          onPress={() => setOpened(isFolded ? 'tools' : opened === 'emoji' ? null : 'emoji')}
+        <Tools
+          isFolded={isFolded}
+          isEmojiOpen={opened === 'emoji'}
+          onOpen={setOpened}
+          onPick={pick}
         />
-        {!isFolded && (
-          <>
-            <IconButton
-              {...tool}
-              icon="paperclip"
-              label={t('composer.document')}
-              onPress={pickWith(pickDocuments)}
-            />
-            <IconButton
-              {...tool}
-              icon="image"
-              label={t('composer.photo')}
-              onPress={pickWith(pickPhotos)}
-            />
-          </>
-        )}
         <SendButton isReady={canSend} onPress={send} />
       </Pill>
     </>
   );
+}
+
+/** So that Enter sends what was added. On a phone this would raise the keyboard unasked. */
+function focusInBrowser(input: RefObject<TextInput | null>): void {
+  if (Platform.OS === 'web') input.current?.focus();
 }

@@ -1,6 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
 import { HistoryEdge } from './HistoryEdge';
@@ -9,17 +14,19 @@ import { lowestOnScreen } from './lowest-on-screen';
 import { restoreReadingOrder } from './reading-order';
 import { firstUnreadIndex, type Row } from './rows';
 import { RowView } from './RowView';
+import { ThreadTail } from './ThreadTail';
 import { useFollowLatest } from './useFollowLatest';
 import type { History } from './useHistory';
 import { useReadingPlace } from './useReadingPlace';
-import { useRows } from './useRows';
+import { useRows, useRowSource } from './useRows';
 
 const LOAD_OLDER_WITHIN_SCREENS = 2;
 /** Half the web's default: every row drawn is measured again for each new message. */
 const DRAW_DISTANCE = 250;
 /** A screenful in one pass, where the default takes five. */
 const FIRST_BATCH = { initialDrawBatchSize: 12 };
-const FROM_BOTTOM = { startRenderingFromBottom: true };
+/** So few rows are all drawn in one pass. FlashList guesses 200 points for each. */
+const SHORT_LIST = { rows: 30, drawDistance: 30 * 200 };
 /** On the web, "on-drag" would blur the composer each time the list follows a message. */
 const KEYBOARD_DISMISS = Platform.select({ ios: 'interactive', default: 'none' } as const);
 
@@ -32,17 +39,22 @@ interface Props {
   unreadAfter: number | null;
 }
 
-export function MessageList({ conversationId, history, unreadAfter }: Props): ReactElement {
+export const MessageList = memo(function MessageList({
+  conversationId,
+  history,
+  unreadAfter,
+}: Props) {
   const t = useStrings();
   const { outbox } = useTeamClient();
   const { messages, older, loadOlder, noteScroll } = history;
   const [showsOriginals, setShowsOriginals] = useState(false);
   const hasOlder = older !== 'none';
-  const rows = useRows(conversationId, { messages, hasOlder, unreadAfter, showsOriginals });
+  const source = useRowSource(conversationId, { messages, hasOlder, unreadAfter, showsOriginals });
+  const rows = useRows(source);
   const openingIndex = firstUnreadIndex(rows, unreadAfter);
 
   const list = useRef<FlashListRef<Row>>(null);
-  const { isFollowing, follow, trackScroll, trackLayout } = useFollowLatest(
+  const { isFollowing, follow, keepUp, trackScroll, trackLayout } = useFollowLatest(
     list,
     openingIndex === undefined,
   );
@@ -75,17 +87,15 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
     () =>
       outbox.store.subscribe(({ entries }, before) => {
         const isNew = entries.length > before.entries.length;
-        if (isNew && entries.at(-1)?.conversationId === conversationId) follow();
+        if (isNew && entries.at(-1)?.conversationId === conversationId) isFollowing.current = true;
       }),
-    [outbox, conversationId, follow],
+    [outbox, conversationId, isFollowing],
   );
 
   const toggleOriginals = useCallback(() => setShowsOriginals((shown) => !shown), []);
   const renderRow = useCallback<ListRenderItem<Row>>(
-    ({ item }) => (
-      <RowView row={item} conversationId={conversationId} onToggleOriginals={toggleOriginals} />
-    ),
-    [conversationId, toggleOriginals],
+    ({ item }) => <RowView row={item} onToggleOriginals={toggleOriginals} />,
+    [toggleOriginals],
   );
   const edge = useMemo(() => <HistoryEdge older={older} onRetry={loadOlder} />, [older, loadOlder]);
 
@@ -102,14 +112,23 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
         getItemType={typeOf}
         renderItem={renderRow}
         ListHeaderComponent={edge}
+        ListFooterComponent={
+          <ThreadTail
+            conversationId={conversationId}
+            source={source}
+            onToggleOriginals={toggleOriginals}
+            onQueueDrawn={keepUp}
+          />
+        }
+        contentContainerStyle={styles.fromBottom}
         // FlashList returns to this index for a while, which would undo following an early burst.
-        initialScrollIndex={laidOutAt === 'end' ? undefined : openingIndex}
-        drawDistance={DRAW_DISTANCE}
+        initialScrollIndex={laidOutAt === 'end' ? undefined : (openingIndex ?? rows.length - 1)}
+        drawDistance={rows.length > SHORT_LIST.rows ? DRAW_DISTANCE : SHORT_LIST.drawDistance}
         overrideProps={FIRST_BATCH}
-        maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS}
         onScroll={onScroll}
+        onContentSizeChange={keepUp}
         onCommitLayoutEffect={onLayoutCommitted}
       />
       {leftAtSeq !== null && (
@@ -122,4 +141,6 @@ export function MessageList({ conversationId, history, unreadAfter }: Props): Re
       )}
     </>
   );
-}
+});
+
+const styles = StyleSheet.create({ fromBottom: { flexGrow: 1, justifyContent: 'flex-end' } });

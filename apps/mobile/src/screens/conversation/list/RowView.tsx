@@ -4,24 +4,22 @@ import { makeStyles } from '../../../theme';
 import { AgentMessage } from '../messages/AgentMessage';
 import { ChangeLine, DayLine, UnreadLine } from '../messages/Lines';
 import { PersonMessage } from '../messages/PersonMessage';
-import { Typists } from '../messages/Typists';
 import type { Row } from './rows';
 
 interface Props {
   row: Row;
-  conversationId: string;
   onToggleOriginals: () => void;
 }
 
 export const RowView = memo(function RowView(props: Props) {
   return (
-    <View testID="thread-row" style={useStyles().column}>
+    <View testID="thread-row" style={useColumnStyles().column}>
       {contentOf(props)}
     </View>
   );
 });
 
-function contentOf({ row, conversationId, onToggleOriginals }: Props): ReactElement {
+function contentOf({ row, onToggleOriginals }: Props): ReactElement | null {
   switch (row.kind) {
     case 'day':
       return <DayLine day={row.day} />;
@@ -30,7 +28,7 @@ function contentOf({ row, conversationId, onToggleOriginals }: Props): ReactElem
     case 'change':
       return <ChangeLine row={row} />;
     case 'end':
-      return <Typists conversationId={conversationId} />;
+      return null;
     case 'message': {
       const Author = row.author === 'agent' ? AgentMessage : PersonMessage;
       return <Author row={row} onToggleOriginals={onToggleOriginals} />;
@@ -38,7 +36,7 @@ function contentOf({ row, conversationId, onToggleOriginals }: Props): ReactElem
   }
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+export const useColumnStyles = makeStyles(({ size, space }) => ({
   column: {
     width: '100%',
     maxWidth: size.column,

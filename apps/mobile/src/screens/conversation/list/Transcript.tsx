@@ -1,5 +1,5 @@
 import type { Thread } from '@live-chat/sync';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../../components/EmptyState';
@@ -23,14 +23,15 @@ interface Props {
 /** The messages, or why there are none to show. */
 export const Transcript = memo(function Transcript({ conversationId, thread }: Props) {
   const styles = useStyles();
-  const history = useHistory(thread);
   const unreadAfter = useUnreadAtOpening(conversationId);
-  const isReady = useStore(thread.store, ({ status }) => status === 'ready');
-  const hasQueued = useStore(useTeamClient().outbox.store, ({ entries }) =>
-    entries.some((entry) => entry.conversationId === conversationId),
+  // Arrivals are drawn between keystrokes, and those that come together in one go.
+  const history = useDeferredValue(useHistory(thread, unreadAfter));
+  const { isReady, messages, older, loadOlder } = history;
+  const hasOnlyQueued = useStore(
+    useTeamClient().outbox.store,
+    ({ entries }) => !isReady && entries.some((entry) => entry.conversationId === conversationId),
   );
 
-  const { messages, older, loadOlder } = history;
   const isUnreadAbove =
     unreadAfter !== null &&
     (messages[0]?.seq ?? 0) > unreadAfter + 1 &&
@@ -49,7 +50,7 @@ export const Transcript = memo(function Transcript({ conversationId, thread }: P
   return (
     <View testID="thread" style={styles.fill}>
       {!canShow && <Waiting thread={thread} />}
-      {(canShow || (hasQueued && !isReady)) && (
+      {(canShow || hasOnlyQueued) && (
         <MessageList
           key={String(hasOpened)}
           conversationId={conversationId}

@@ -1,7 +1,15 @@
 import type { Message } from '@live-chat/protocol';
 import type { OutboxEntry } from '@live-chat/sync';
 import { startOfDay } from 'date-fns/startOfDay';
-import { isUnread, type ChangeRow, type MessageRow, type Row, type RowSource } from './rows';
+import {
+  isUnread,
+  seqOf,
+  type Tail,
+  type ChangeRow,
+  type MessageRow,
+  type Row,
+  type RowSource,
+} from './rows';
 
 const GROUP_GAP_MS = 5 * 60_000;
 const END: Row = { kind: 'end', key: 'end' };
@@ -12,10 +20,39 @@ interface Moment {
 }
 
 /**
- * A thread and its unsent replies, as the list draws them. Nothing in a row depends on the rows
- * above it, so that history arrives without changing what is being read.
+ * The stored messages, as the list draws them. Nothing in a row depends on the rows above it, so
+ * that history arrives without changing what is being read.
  */
 export function buildRows(source: RowSource): Row[] {
+  const rows = arrange(source, []);
+  const last = rows.at(-1);
+  if (hasGroupCaption(last)) last.endsGroup = false;
+  return [...rows, END];
+}
+
+/** What follows the list. The last caption is here, so that adding to its group redraws no row. */
+export function buildTail(source: RowSource, queued: readonly OutboxEntry[]): Tail {
+  const { messages, userId } = source;
+  // A reply is in the thread a moment before it leaves the queue.
+  const unsent = queued.filter(
+    (entry) =>
+      !messages.some(
+        ({ clientId, memberId }) => clientId === entry.clientId && memberId === userId,
+      ),
+  );
+  const rows = arrange(
+    { ...source, messages: messages.slice(-1), hasOlder: true, unreadAfter: null },
+    unsent,
+  );
+  const last = seqOf(rows[0]) === undefined ? undefined : rows.shift();
+  return { captioned: hasGroupCaption(last) && last.endsGroup ? last : null, rows };
+}
+
+function hasGroupCaption(row: Row | undefined): row is MessageRow {
+  return row?.kind === 'message' && row.author !== 'agent';
+}
+
+function arrange(source: RowSource, queued: readonly OutboxEntry[]): Row[] {
   const rows: Row[] = [];
   const cutAt = source.hasOlder ? source.messages[0] : undefined;
   let day = cutAt ? momentOf(cutAt).day : -Infinity;
@@ -44,22 +81,15 @@ export function buildRows(source: RowSource): Row[] {
     const row = storedRow(message, source);
     if (row) add(row, momentOf(message));
   }
-  for (const entry of source.queued) {
-    const row = queuedRow(entry);
-    // A reply is in the thread a moment before it leaves the queue.
-    const isStored = source.messages.some(
-      ({ clientId, memberId }) => clientId === entry.clientId && memberId === source.userId,
-    );
-    if (!isStored) add(row, momentOf(entry));
-  }
-  rows.push(END);
+  for (const entry of queued) add(queuedRow(entry), momentOf(entry));
   return rows;
 }
 
 /** Hands back the earlier object for each row that is unchanged, so that the list skips it. */
 export function reuseRows(earlier: readonly Row[], rows: readonly Row[]): Row[] {
-  return rows.map((row, index) => {
-    const held = earlier[index];
+  const byKey = new Map(earlier.map((row) => [row.key, row]));
+  return rows.map((row) => {
+    const held = byKey.get(row.key);
     return held && isSameRow(held, row) ? held : row;
   });
 }

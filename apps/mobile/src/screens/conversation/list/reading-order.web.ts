@@ -13,7 +13,7 @@ const precedes = (a: Node, b: Node): boolean =>
  */
 export function restoreReadingOrder(list: FlashListRef<Row>): void {
   const scroller = list.getScrollableNode() as HTMLElement;
-  const cells = [...scroller.querySelectorAll<HTMLElement>(':scope > * > :last-child > *')];
+  const cells = [...scroller.querySelectorAll<HTMLElement>(':scope > * > :nth-last-child(2) > *')];
   cells.sort((a, b) => topOf(a) - topOf(b));
   const middle = Math.floor(cells.length / 2);
   cells.slice(middle).forEach((cell, index, lower) => {

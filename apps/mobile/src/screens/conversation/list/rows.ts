@@ -32,12 +32,18 @@ export type Row =
   | ChangeRow
   | { kind: 'day'; key: string; day: number }
   | { kind: 'unread'; key: string }
-  /** Always last: it shows who is typing, and gives the list a short row to open at. */
+  /** Always last, and empty: it gives the list its very end to open at. */
   | { kind: 'end'; key: string };
+
+export interface Tail {
+  /** The list's last row, if its group ends there. */
+  captioned: MessageRow | null;
+  /** Replies that are not stored yet. */
+  rows: Row[];
+}
 
 export interface RowSource {
   messages: readonly Message[];
-  queued: readonly OutboxEntry[];
   hasOlder: boolean;
   /** The "new" line goes above the visitor's first message after this `seq`. */
   unreadAfter: number | null;

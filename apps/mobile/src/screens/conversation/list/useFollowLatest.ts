@@ -10,6 +10,8 @@ export interface Follower {
   isFollowing: RefObject<boolean>;
   /** Goes to the end, and stays there until the reader scrolls up. */
   follow: () => void;
+  /** Call whenever the content may have grown. */
+  keepUp: () => void;
   trackScroll: (scroll: NativeScrollEvent) => void;
   /** Call whenever the list has laid out its rows. */
   trackLayout: () => void;
@@ -32,6 +34,10 @@ export function useFollowLatest(
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [list]);
 
+  const keepUp = useCallback(() => {
+    if (isFollowing.current) follow();
+  }, [follow]);
+
   const trackScroll = useCallback((scroll: NativeScrollEvent) => {
     const offset = scroll.contentOffset.y;
     const end = scroll.contentSize.height - scroll.layoutMeasurement.height;
@@ -52,8 +58,8 @@ export function useFollowLatest(
     laidOutEnd.current = end;
     // Content that fits never scrolls, so no event will say that it is at its end.
     if (end <= END_SLACK) isFollowing.current = true;
-    if (hasMoved && isFollowing.current) follow();
-  }, [list, follow]);
+    if (hasMoved) keepUp();
+  }, [list, keepUp]);
 
-  return { isFollowing, follow, trackScroll, trackLayout };
+  return { isFollowing, follow, keepUp, trackScroll, trackLayout };
 }

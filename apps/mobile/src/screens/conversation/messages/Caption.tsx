@@ -1,6 +1,6 @@
 import { LOCALES, primaryLanguage } from '@live-chat/protocol';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text as Span, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useStrings, type Translate } from '../../../i18n';
@@ -29,18 +29,15 @@ export function Caption({ row, onToggleOriginals }: MessageProps): ReactElement 
     translationNote(row, t),
     stored?.emailedAt && t('conversation.delivery.emailed'),
     delivery && t(`conversation.delivery.${delivery}`),
-  ].filter(Boolean);
+  ].filter((fact) => typeof fact === 'string');
 
   return (
     <View style={[styles.caption, delivery !== null && styles.right]}>
-      {facts.map((fact, index) => (
-        <Text key={index} variant="caption" tone="secondary">
-          {index > 0 && '· '}
-          <Text variant="caption" tone="secondary">
-            {fact}
-          </Text>
-        </Text>
-      ))}
+      <Text variant="caption" tone="secondary" style={styles.facts}>
+        {facts.flatMap((fact, index) =>
+          index === 0 ? fact : [' · ', <Span key={index}>{fact}</Span>],
+        )}
+      </Text>
       {delivery && <Icon name={ICONS[delivery]} size={14} color={colors.secondaryText} />}
       {canToggle && (
         <CaptionAction
@@ -70,6 +67,8 @@ const useStyles = makeStyles(({ space }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.xs,
+    paddingBottom: space.sm,
   },
+  facts: { flexShrink: 1 },
   right: { justifyContent: 'flex-end' },
 }));

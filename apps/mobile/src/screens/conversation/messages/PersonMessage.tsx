@@ -26,7 +26,7 @@ export function PersonMessage({ row, onToggleOriginals }: MessageProps): ReactEl
       style={[
         styles.message,
         delivery === null ? styles.left : styles.right,
-        row.endsGroup && styles.last,
+        queued?.failure && styles.failed,
       ]}
     >
       {stored?.attachments.map((attachment) => (
@@ -49,7 +49,7 @@ export function PersonMessage({ row, onToggleOriginals }: MessageProps): ReactEl
 
 const useStyles = makeStyles(({ space }) => ({
   message: { gap: space.xs, paddingBottom: space.xs },
-  last: { paddingBottom: space.md },
+  failed: { paddingBottom: space.md },
   left: { alignItems: 'flex-start' },
   right: { alignItems: 'flex-end' },
 }));

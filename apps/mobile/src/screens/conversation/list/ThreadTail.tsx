@@ -1,0 +1,59 @@
+import type { OutboxState } from '@live-chat/sync';
+import { useDeferredValue, useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useTeamClient } from '../../../hooks/useTeamClient';
+import { Caption } from '../messages/Caption';
+import { Typists } from '../messages/Typists';
+import { buildTail } from './build-rows';
+import type { RowSource } from './rows';
+import { RowView, useColumnStyles } from './RowView';
+
+interface Props {
+  conversationId: string;
+  source: RowSource;
+  onToggleOriginals: () => void;
+  onQueueDrawn: () => void;
+}
+
+/**
+ * The last caption, the queued replies and who is typing. These change most often and must show at
+ * once, so they stand below the list, which would measure all of its rows again for each change.
+ */
+export function ThreadTail({
+  conversationId,
+  source,
+  onToggleOriginals,
+  onQueueDrawn,
+}: Props): ReactElement {
+  const { column } = useColumnStyles();
+  const queued = useStore(
+    useTeamClient().outbox.store,
+    useShallow(({ entries }: OutboxState) =>
+      entries.filter((entry) => entry.conversationId === conversationId),
+    ),
+  );
+  useLayoutEffect(onQueueDrawn, [onQueueDrawn, queued]);
+
+  // The list takes a stored reply a moment after the queue lets go of it.
+  const leaving = useDeferredValue(queued).filter(
+    (entry) => !queued.some(({ clientId }) => clientId === entry.clientId),
+  );
+  const { captioned, rows } = buildTail(source, [...leaving, ...queued]);
+  return (
+    <>
+      {captioned && (
+        <View style={column}>
+          <Caption row={captioned} onToggleOriginals={onToggleOriginals} />
+        </View>
+      )}
+      {rows.map((row) => (
+        <RowView key={row.key} row={row} onToggleOriginals={onToggleOriginals} />
+      ))}
+      <View style={column}>
+        <Typists conversationId={conversationId} />
+      </View>
+    </>
+  );
+}
