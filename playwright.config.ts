@@ -7,6 +7,10 @@ process.env.E2E_RUN ??= `run-${process.pid}`;
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${process.env.E2E_RUN}`,
+  projects: [
+    { name: 'browser', testIgnore: 'full/**' },
+    { name: 'services', testMatch: 'full/*.spec.ts' },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

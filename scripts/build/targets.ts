@@ -11,7 +11,7 @@ export interface Target {
   build: (outputFolder: string) => Promise<unknown>;
 }
 
-const SERVER_ENTRY_POINTS = ['./src/main.ts'];
+const SERVER_ENTRY_POINTS = ['./src/main.ts', './src/**/*.worker.ts'];
 
 /** Workspace packages are TypeScript, so they are bundled; the rest load from node_modules. */
 const externalNpmPackages: Plugin = {
@@ -31,7 +31,10 @@ const server: Target = {
     build({
       absWorkingDir: fromRoot('apps/server'),
       entryPoints: SERVER_ENTRY_POINTS,
+      entryNames: '[name]',
       outdir,
+      // Or a library behind `import()` would be loaded at start-up.
+      splitting: true,
       bundle: true,
       platform: 'node',
       format: 'esm',

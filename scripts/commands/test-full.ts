@@ -1,25 +1,30 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { buildStale } from '../build/build-stale';
 import { postgres } from '../services/postgres';
-import type { Service } from '../services/service';
-import { run, withProgress } from '../support/run';
+import { startService } from '../services/service';
+import { provideBrowser } from '../support/browser';
+import { chosenByName } from '../support/choose';
+import { run } from '../support/run';
 
-const SERVICES: Service[] = [postgres];
+const SUITES = [
+  {
+    name: 'postgres',
+    async run(options: string[]): Promise<void> {
+      const { env, stop } = await startService(postgres);
+      await run({ env })`vitest run --project server --project sync ${options}`.finally(stop);
+    },
+  },
+  {
+    name: 'services',
+    async run(options: string[]): Promise<void> {
+      await provideBrowser();
+      await buildStale();
+      await run`playwright test ${options} --project services`;
+    },
+  },
+];
 
 // Ctrl+C ends the tests; this process stays to stop the services.
 process.on('SIGINT', () => console.log('Stopping…'));
 
-const cleanUps: (() => Promise<unknown>)[] = [];
-try {
-  for (const service of SERVICES) {
-    const folder = await mkdtemp(join(tmpdir(), 'live-chat-service-'));
-    cleanUps.unshift(() => rm(folder, { recursive: true }));
-    const running = await withProgress(`Starting ${service.name}`, () => service.start(folder));
-    cleanUps.unshift(running.stop);
-    Object.assign(process.env, running.env);
-  }
-  await run`vitest run --project server --project sync ${process.argv.slice(2)}`;
-} finally {
-  for (const cleanUp of cleanUps) await cleanUp();
-}
+const options = process.argv.slice(3);
+for (const suite of chosenByName(SUITES, process.argv.slice(2, 3))) await suite.run(options);

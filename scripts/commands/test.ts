@@ -11,7 +11,7 @@ const SUITES = [
     async run(options: string[]): Promise<void> {
       await provideBrowser();
       await buildStale();
-      await run`playwright test ${options}`;
+      await run`playwright test ${options} --project browser`;
     },
   },
 ];

@@ -1,3 +1,8 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { withProgress } from '../support/run';
+
 /** A real server that the full tests run against. */
 export interface Service {
   name: string;
@@ -9,4 +14,16 @@ export interface RunningService {
   /** Tells the tests where it is. */
   env: Record<string, string>;
   stop: () => Promise<unknown>;
+}
+
+export async function startService({ name, start }: Service): Promise<RunningService> {
+  const folder = await mkdtemp(join(tmpdir(), 'live-chat-service-'));
+  const remove = (): Promise<void> => rm(folder, { recursive: true });
+  try {
+    const { env, stop } = await withProgress(`Starting ${name}`, () => start(folder));
+    return { env, stop: () => stop().finally(remove) };
+  } catch (error) {
+    await remove();
+    throw error;
+  }
 }

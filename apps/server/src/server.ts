@@ -8,6 +8,7 @@ import { startChat, type ChatOptions } from './chat';
 import type { Context, ServerEvents } from './context';
 import type { ConversationWriter } from './conversations/writer';
 import { openDatabase } from './db/database';
+import { FEATURES } from './features';
 import { openDiskFileStore } from './files/disk-file-store';
 import { closeApp, createApp, installPlugins, type App } from './http/app';
 import { loadSecret } from './identity/secret';
@@ -59,6 +60,7 @@ export async function startServer(
     await uploadRoutes(app, context);
     await staticRoutes(app, context, overrides.assets ?? BUILT_ASSETS);
     const writer = await startChat(app, context, overrides);
+    for (const start of FEATURES) await start(app, context, writer);
     await app.listen({ port: settings.port, host: settings.host });
     context.jobs.start();
     return { url: context.publicUrl(), port: portOf(app), context, writer, close };

@@ -11,6 +11,9 @@ const publicUrlSchema = z
   .refine((url) => url.href === `${url.origin}/`, 'Give an address without a path')
   .transform((url) => url.origin);
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'Give an http:// or https:// address' });
+const flag = z.stringbool('Give true or false');
+
 const environmentSchema = z.object({
   PORT: z.coerce.number('Give a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -32,6 +35,16 @@ const environmentSchema = z.object({
       z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Give IP addresses or ranges')),
     )
     .default([]),
+  ALLOW_PRIVATE_URLS: flag.default(false),
+  TEST_PURCHASES: flag.optional(),
+  MODEL_URL: webAddress.optional(),
+  MODEL_NAME: z.string().optional(),
+  MODEL_API_KEY: z.string().optional(),
+  TRANSLATE_URL: webAddress.optional(),
+  TRANSLATE_API_KEY: z.string().optional(),
+  TRANSLATION_DIR: z.string().optional(),
+  SHOPIFY_CLIENT_ID: z.string().optional(),
+  SHOPIFY_CLIENT_SECRET: z.string().optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
 });
@@ -46,6 +59,16 @@ const settingsSchema = environmentSchema.transform((env) => ({
   mailFrom: env.MAIL_FROM,
   secret: env.SECRET,
   trustedProxies: env.TRUSTED_PROXIES,
+  allowPrivateUrls: env.ALLOW_PRIVATE_URLS,
+  testPurchases: env.TEST_PURCHASES,
+  modelUrl: env.MODEL_URL,
+  modelName: env.MODEL_NAME,
+  modelApiKey: env.MODEL_API_KEY,
+  translateUrl: env.TRANSLATE_URL,
+  translateApiKey: env.TRANSLATE_API_KEY,
+  translationDir: env.TRANSLATION_DIR,
+  shopifyClientId: env.SHOPIFY_CLIENT_ID,
+  shopifyClientSecret: env.SHOPIFY_CLIENT_SECRET,
   rateLimits: env.RATE_LIMITS === 'on',
   logLevel: env.LOG_LEVEL,
 }));

@@ -7,6 +7,7 @@ export * from './domains';
 export * from './errors';
 export type * from './events';
 export * from './inbox-order';
+export * from './install-guide';
 export * from './limits';
 export * from './locales';
 export * from './plans';

@@ -20,4 +20,5 @@ export const http = {
   post: <Body>(url: string, data?: unknown, config?: AxiosRequestConfig): Answer<Body> =>
     send({ ...config, method: 'POST', url, data }),
   patch: <Body>(url: string, data: unknown): Answer<Body> => send({ method: 'PATCH', url, data }),
+  delete: (url: string): Answer<void> => send({ method: 'DELETE', url }),
 };

@@ -7,6 +7,12 @@ import { composerStrings } from './strings/composer';
 import { conversationStrings } from './strings/conversation';
 import { errorStrings } from './strings/errors';
 import { inboxStrings } from './strings/inbox';
+import { teamStrings } from './strings/team';
+import { planStrings } from './strings/plan';
+import { statsStrings } from './strings/stats';
+import { settingsStrings } from './strings/settings';
+import { agentStrings } from './strings/agent';
+import { developerStrings } from './strings/developer';
 import { shellStrings } from './strings/shell';
 import { signInStrings } from './strings/sign-in';
 import { sitesStrings } from './strings/sites';
@@ -18,6 +24,12 @@ const features = {
   conversation: conversationStrings,
   errors: errorStrings,
   inbox: inboxStrings,
+  team: teamStrings,
+  plan: planStrings,
+  stats: statsStrings,
+  settings: settingsStrings,
+  agent: agentStrings,
+  developer: developerStrings,
   shell: shellStrings,
   signIn: signInStrings,
   sites: sitesStrings,

@@ -4,7 +4,18 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Spinner } from '../components/Spinner';
 import { useIsWide } from '../hooks/useIsWide';
 import { ConversationPane } from '../screens/conversation/ConversationPane';
-import { NewSiteScreen, SiteScreen } from '../screens/lazy';
+import {
+  AgentScreen,
+  BubbleScreen,
+  DeveloperScreen,
+  InviteScreen,
+  NewSiteScreen,
+  PlanScreen,
+  SettingsScreen,
+  SiteScreen,
+  StatsScreen,
+  TeamScreen,
+} from '../screens/lazy';
 import { closeConversation } from './actions';
 import { DETACH_COVERED_SCREENS, hideIfCovered } from './covered-screens';
 import { HomeTabs } from './HomeTabs';
@@ -39,6 +50,20 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Site">
         {({ route: { params } }) => <SiteScreen key={params.siteId} siteId={params.siteId} />}
       </Stack.Screen>
+      <Stack.Screen name="Bubble">
+        {({ route: { params } }) => <BubbleScreen key={params.siteId} {...params} />}
+      </Stack.Screen>
+      <Stack.Screen name="Agent">
+        {({ route: { params } }) => <AgentScreen key={params.siteId} {...params} />}
+      </Stack.Screen>
+      <Stack.Screen name="Invite">
+        {({ route: { params } }) => <InviteScreen key={params.token} {...params} />}
+      </Stack.Screen>
+      <Stack.Screen name="Team">{() => <TeamScreen />}</Stack.Screen>
+      <Stack.Screen name="Stats">{() => <StatsScreen />}</Stack.Screen>
+      <Stack.Screen name="Developer">{() => <DeveloperScreen />}</Stack.Screen>
+      <Stack.Screen name="Plan">{() => <PlanScreen />}</Stack.Screen>
+      <Stack.Screen name="Settings">{() => <SettingsScreen />}</Stack.Screen>
     </Stack.Navigator>
   );
 }

@@ -9,6 +9,7 @@ import { useSignedInUser } from '../hooks/useSignedInUser';
 import { useStrings } from '../i18n';
 import { SignOutSheet } from '../screens/sign-in/SignOutSheet';
 import { makeStyles, useTheme } from '../theme';
+import { openAccountPage } from './actions';
 
 export function Sidebar({ isDocked }: { isDocked: boolean }): ReactElement {
   const t = useStrings();
@@ -30,7 +31,14 @@ export function Sidebar({ isDocked }: { isDocked: boolean }): ReactElement {
       <View style={styles.row}>
         <Text variant="title">{t('common.appName')}</Text>
       </View>
-      <ScrollView>{item('sign-out', t('shell.signOut'), () => setSigningOut(true))}</ScrollView>
+      <ScrollView>
+        {item('team', t('team.title'), () => openAccountPage('Team'))}
+        {item('stats', t('stats.title'), () => openAccountPage('Stats'))}
+        {item('code', t('developer.title'), () => openAccountPage('Developer'))}
+        {item('card', t('plan.title'), () => openAccountPage('Plan'))}
+        {item('settings', t('settings.title'), () => openAccountPage('Settings'))}
+        {item('sign-out', t('shell.signOut'), () => setSigningOut(true))}
+      </ScrollView>
       <View style={styles.row}>
         <Text variant="caption" tone="faint" style={styles.label}>
           {email} · {t(`shell.plans.${plan}`)}

@@ -1,5 +1,5 @@
 import { DrawerActions, StackActions, type NavigationAction } from '@react-navigation/native';
-import { navigationRef, type TabRoutes } from './routes';
+import { navigationRef, type AccountPage, type TabRoutes } from './routes';
 
 /** A notification can be tapped before the navigator is ready. */
 let waiting: NavigationAction[] = [];
@@ -9,18 +9,22 @@ export function runWaitingNavigation(): void {
   for (const action of waiting.splice(0)) navigationRef.dispatch(action);
 }
 
+function dispatchAll(...actions: NavigationAction[]): void {
+  waiting = [DrawerActions.closeDrawer(), ...actions];
+  runWaitingNavigation();
+}
+
 /** Shows a tab, with at most one screen over it, so that Back always leads to its list. */
 function show(tab: keyof TabRoutes, ...detail: NavigationAction[]): void {
   const isOnTab = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === tab;
   const toTab = isOnTab ? [] : [StackActions.popTo('Home', { screen: tab })];
-  waiting = [DrawerActions.closeDrawer(), ...toTab, ...detail];
-  runWaitingNavigation();
+  dispatchAll(...toTab, ...detail);
 }
 
 /** A parameter of the route on top. */
 export function openRouteParam(name: 'conversationId' | 'siteId'): string | null {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
-  const params: Partial<Record<typeof name, string>> | undefined = route?.params;
+  const params: Partial<Record<string, string>> | undefined = route?.params;
   return params?.[name] ?? null;
 }
 
@@ -43,6 +47,27 @@ export function openNewSite(): void {
 
 /** A site's page, which begins with its snippet. */
 export function openInstall(siteId: string): void {
-  if (openRouteParam('siteId') === siteId) return;
+  if (openRouteParam('siteId') === siteId && navigationRef.getCurrentRoute()?.name === 'Site')
+    return;
   show('Sites', StackActions.push('Site', { siteId }));
+}
+
+export function openBubbleSettings(siteId: string): void {
+  show('Sites', StackActions.push('Bubble', { siteId }));
+}
+
+export function openAgent(siteId: string): void {
+  show('Sites', StackActions.push('Agent', { siteId }));
+}
+
+export function openInvite(token: string): void {
+  show('Inbox', StackActions.push('Invite', { token }));
+}
+
+export function openAccountPage(page: AccountPage): void {
+  dispatchAll(StackActions.popTo('Home'), StackActions.push(page));
+}
+
+export function closeAccountPage(): void {
+  dispatchAll(StackActions.popTo('Home'));
 }

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { WEBSITE_PATH } from '../config/website-path';
 import type { DrawerRoutes } from './routes';
 
-const SITE_ROUTES = ['NewSite', 'Site'];
+const SITE_ROUTES = ['NewSite', 'Site', 'Bubble', 'Agent'];
 
 export const linking: LinkingOptions<DrawerRoutes> = {
   prefixes: ['livechat://'],
@@ -17,6 +17,14 @@ export const linking: LinkingOptions<DrawerRoutes> = {
           Conversation: 'inbox/:conversationId',
           NewSite: 'sites/new',
           Site: 'sites/:siteId',
+          Bubble: 'sites/:siteId/bubble',
+          Agent: 'sites/:siteId/agent',
+          Invite: 'invite/:token',
+          Team: 'team',
+          Stats: 'stats',
+          Developer: 'developer',
+          Plan: 'plan',
+          Settings: 'settings',
         },
       },
     },

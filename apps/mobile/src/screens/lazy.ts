@@ -1,10 +1,22 @@
-import { lazy } from 'react';
+import { lazy, type LazyExoticComponent } from 'react';
 import type * as FormScreens from './form-screens';
 
-export const loadFormScreens = (): Promise<typeof FormScreens> => import('./form-screens');
+type Screens = typeof FormScreens;
 
-export const SignInScreen = lazy(async () => ({ default: (await loadFormScreens()).SignInScreen }));
-export const NewSiteScreen = lazy(async () => ({
-  default: (await loadFormScreens()).NewSiteScreen,
-}));
-export const SiteScreen = lazy(async () => ({ default: (await loadFormScreens()).SiteScreen }));
+export const loadFormScreens = (): Promise<Screens> => import('./form-screens');
+
+function onDemand<Name extends keyof Screens>(name: Name): LazyExoticComponent<Screens[Name]> {
+  return lazy(async () => ({ default: (await loadFormScreens())[name] }));
+}
+
+export const SignInScreen = onDemand('SignInScreen');
+export const NewSiteScreen = onDemand('NewSiteScreen');
+export const SiteScreen = onDemand('SiteScreen');
+export const BubbleScreen = onDemand('BubbleScreen');
+export const AgentScreen = onDemand('AgentScreen');
+export const TeamScreen = onDemand('TeamScreen');
+export const InviteScreen = onDemand('InviteScreen');
+export const PlanScreen = onDemand('PlanScreen');
+export const StatsScreen = onDemand('StatsScreen');
+export const DeveloperScreen = onDemand('DeveloperScreen');
+export const SettingsScreen = onDemand('SettingsScreen');

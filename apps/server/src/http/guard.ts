@@ -47,6 +47,18 @@ export function userOf({ caller }: FastifyRequest): UserCaller {
   return caller;
 }
 
+export const USER_OR_KEY = ['user'] as const;
+
+/** Whom a call acts for. An API key acts as its account's owner, in that account alone. */
+export interface Actor {
+  userId: string;
+  accountId?: string;
+}
+
+export function actorOf(request: FastifyRequest): Actor {
+  return { userId: userOf(request).userId };
+}
+
 export function visitorOf({ caller }: FastifyRequest): VisitorCaller {
   if (caller?.kind !== 'visitor') throw new Error('This route is not for visitors alone');
   return caller;

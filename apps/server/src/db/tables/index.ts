@@ -1,6 +1,12 @@
 import type { AccountTables } from './accounts';
 import type { AuthTables } from './auth';
 import type { ChatTables } from './chat';
+import type { TeamTables } from './team';
+import type { StatsTables } from './stats';
+import type { CatalogTables } from './catalog';
+import type { EmailedReplyTables } from './emailed-replies';
+import type { DeveloperTables } from './developer';
+import type { PlatformTables } from './platforms';
 import type { JobTables } from './jobs';
 import type { SiteTables } from './sites';
 import type { UploadTables } from './uploads';
@@ -9,6 +15,12 @@ import type { UploadTables } from './uploads';
 export type Tables = AccountTables &
   AuthTables &
   ChatTables &
+  TeamTables &
+  StatsTables &
+  CatalogTables &
+  EmailedReplyTables &
+  DeveloperTables &
+  PlatformTables &
   JobTables &
   SiteTables &
   UploadTables;

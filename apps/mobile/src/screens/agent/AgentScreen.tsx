@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function AgentScreen(_props: { siteId: string }): ReactElement | null {
+  return null;
+}
