@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useRef, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { useStore } from 'zustand';
 import { Spinner } from '../../components/Spinner';
@@ -23,10 +23,12 @@ interface Props {
 
 export function InboxList(props: Props): ReactElement {
   // The thread that is opening is drawn first.
-  return <Rows {...props} openId={useDeferredValue(useOpenConversationId())} />;
+  const openId = useDeferredValue(useOpenConversationId());
+  // Not `memo`, inside which React 19.2 leaves the focus hook's effect events stale.
+  return useMemo(() => <Rows {...props} openId={openId} />, [props, openId]);
 }
 
-const Rows = memo(function Rows(props: Props & { openId: string | null }): ReactElement {
+function Rows(props: Props & { openId: string | null }): ReactElement {
   const { isRefreshing, onRefresh, openId } = props;
   const { colors } = useTheme();
   const { inbox, link } = useTeamClient();
@@ -77,4 +79,4 @@ const Rows = memo(function Rows(props: Props & { openId: string | null }): React
       }
     />
   );
-});
+}

@@ -26,7 +26,7 @@ interface Moment {
 export function buildRows(source: RowSource): Row[] {
   const rows = arrange(source, []);
   const last = rows.at(-1);
-  if (hasGroupCaption(last)) last.endsGroup = false;
+  if (lendsCaption(last)) last.endsGroup = false;
   return [...rows, END];
 }
 
@@ -45,11 +45,12 @@ export function buildTail(source: RowSource, queued: readonly OutboxEntry[]): Ta
     unsent,
   );
   const last = seqOf(rows[0]) === undefined ? undefined : rows.shift();
-  return { captioned: hasGroupCaption(last) && last.endsGroup ? last : null, rows };
+  return { captioned: lendsCaption(last) && last.endsGroup ? last : null, rows };
 }
 
-function hasGroupCaption(row: Row | undefined): row is MessageRow {
-  return row?.kind === 'message' && row.author !== 'agent';
+/** The agent's and a teammate's captions name their author, so they stay with the message. */
+function lendsCaption(row: Row | undefined): row is MessageRow {
+  return row?.kind === 'message' && (row.author === 'visitor' || row.author === 'self');
 }
 
 function arrange(source: RowSource, queued: readonly OutboxEntry[]): Row[] {
