@@ -13,6 +13,7 @@ import type { Tx } from '../db/database';
 import type { SiteRow } from '../db/tables/sites';
 import { afterCommit, transact } from '../db/transaction';
 import { randomToken } from '../identity/secret';
+import { trackingSnippet } from '../tracking/snippet';
 import { domainsOf } from './admission';
 
 type SiteOfUser = Pick<SiteAccess, 'userId' | 'siteId'>;
@@ -32,6 +33,7 @@ function toSite(row: SiteRow, { role, readOnly }: SiteAccess, publicUrl: string)
     domains: domainsOf(row),
     agentEnabled: row.agentEnabled === 1,
     snippet: `<script async src="${publicUrl}/bubble.js" data-site="${row.publicKey}"></script>`,
+    trackingSnippet: trackingSnippet(publicUrl, row.publicKey),
     role,
     readOnly,
   };

@@ -37,6 +37,7 @@ export const siteSchema = siteSettingsSchema.extend({
   accountId: idSchema,
   publicKey: z.string(),
   snippet: z.string(),
+  trackingSnippet: z.string(),
   /** The caller's role in the account that holds the site. */
   role: z.enum(['owner', 'member']),
   /** Past the plan's limit: history can be read, and nothing can be written. */

@@ -1,0 +1,74 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { afterCommit, transact } from '../db/transaction';
+
+const BATCH_SIZE = 100;
+
+/**
+ * Erases a site with all of its rows and files; the caller checks who asks. It works in small
+ * batches, so that other sites' messages get in between. The site's own row goes last, so an
+ * erasure that was interrupted can be asked for again.
+ */
+export async function deleteSite(context: Context, siteId: string): Promise<void> {
+  do {
+    while (await deleteSomeFiles(context, siteId)) await nextTurn();
+    while (await deleteSomeVisitors(context.db, siteId)) await nextTurn();
+  } while (!(await deleteSiteRow(context, siteId)));
+}
+
+/** Those in conversations, and those that a visitor uploaded and has not sent. */
+async function deleteSomeFiles({ db, files }: Context, siteId: string): Promise<boolean> {
+  const attached = db.selectFrom('uploads').select('key').where('siteId', '=', siteId);
+  const unsent = db
+    .selectFrom('uploads')
+    .innerJoin('visitors', 'visitors.id', 'uploads.uploaderId')
+    .select('key')
+    .where('uploads.siteId', 'is', null)
+    .where('visitors.siteId', '=', siteId);
+  const keys = (await attached.unionAll(unsent).limit(BATCH_SIZE).execute()).map(({ key }) => key);
+  if (keys.length === 0) return false;
+  await Promise.all(keys.map((key) => files.remove(key)));
+  await db.deleteFrom('uploads').where('key', 'in', keys).execute();
+  return true;
+}
+
+/** A visitor takes their conversation and its messages along. */
+async function deleteSomeVisitors(db: Db, siteId: string): Promise<boolean> {
+  const some = db
+    .selectFrom('visitors')
+    .select('id')
+    .where('siteId', '=', siteId)
+    .limit(BATCH_SIZE);
+  const { numDeletedRows } = await db
+    .deleteFrom('visitors')
+    .where('id', 'in', some)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0n;
+}
+
+/** False if a file was attached meanwhile, which must go first. */
+function deleteSiteRow({ db, events }: Context, siteId: string): Promise<boolean> {
+  return transact(db, async (tx) => {
+    const site = await tx
+      .selectFrom('sites')
+      .select('accountId')
+      .where('id', '=', siteId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!site) return true;
+    const files = tx.selectFrom('uploads').select('key').where('siteId', '=', siteId);
+    if (await files.limit(1).executeTakeFirst()) return false;
+    await tx.deleteFrom('sites').where('id', '=', siteId).execute();
+
+    // The whole team is told, since a read-only site may take the place that this one frees.
+    const team = await tx
+      .selectFrom('memberships')
+      .select('userId')
+      .where('accountId', '=', site.accountId)
+      .execute();
+    const userIds = team.map(({ userId }) => userId);
+    afterCommit(tx, () => events.emit('access:changed', userIds));
+    return true;
+  });
+}
