@@ -19,6 +19,15 @@ export interface SeenEvent {
   by: 'visitor' | 'team';
 }
 
+/** A new entry under one of the owner's channels. */
+export interface ChannelAlert {
+  entryId: string;
+  channelId: string;
+  channelName: string;
+  /** The start of the entry's text. */
+  preview: string;
+}
+
 /** What the server emits to both sides of a conversation. */
 export interface ThreadEvents {
   'message:new': (message: Message) => void;
@@ -31,6 +40,7 @@ export interface TeamEvents extends ThreadEvents {
   'conversation:update': (conversation: Conversation) => void;
   /** The sites this user may see, or something about one of them, changed: fetch them again. */
   'sites:update': () => void;
+  'channel:entry': (alert: ChannelAlert) => void;
 }
 
 export interface VisitorEvents extends ThreadEvents {

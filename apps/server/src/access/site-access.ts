@@ -20,9 +20,10 @@ export interface SiteAccess {
   readOnly: boolean;
 }
 
-/** Give users, a site or both. */
-type AccessQuery =
-  { userIds: readonly string[]; siteId?: string } | { userIds?: readonly string[]; siteId: string };
+/** Give users, a site or both. `accountId` keeps an API key to its own account. */
+type AccessQuery = { userIds?: readonly string[]; siteId?: string; accountId?: string } & (
+  { userIds: readonly string[] } | { siteId: string }
+);
 
 const sitesAhead = sql<number>`(
   select count(*) from sites as older
@@ -48,7 +49,7 @@ function isReadOnly(site: Subscription & { sitesAhead: number }, now: Date): boo
  */
 export async function siteAccess(
   db: Db,
-  { userIds, siteId }: AccessQuery,
+  { userIds, siteId, accountId }: AccessQuery,
   now: Date,
 ): Promise<SiteAccess[]> {
   if (userIds?.length === 0) return [];
@@ -68,6 +69,7 @@ export async function siteAccess(
     .orderBy('sites.ordinal');
   if (userIds) query = query.where('memberships.userId', 'in', userIds);
   if (siteId !== undefined) query = query.where('sites.id', '=', siteId);
+  if (accountId !== undefined) query = query.where('sites.accountId', '=', accountId);
 
   return (await query.execute())
     .filter((row) => row.seatsAhead < limitsInForce(row, now).seats)
@@ -83,10 +85,10 @@ export async function siteAccess(
 /** Someone else's site gets the same answer as one that does not exist. */
 export async function requireSiteAccess(
   db: Db,
-  { userId, siteId }: { userId: string; siteId: string },
+  { userId, siteId, accountId }: { userId: string; siteId: string; accountId?: string },
   now: Date,
 ): Promise<SiteAccess> {
-  const [access] = await siteAccess(db, { userIds: [userId], siteId }, now);
+  const [access] = await siteAccess(db, { userIds: [userId], siteId, accountId }, now);
   if (!access) throw new ApiError('not_found', 'There is no such site');
   return access;
 }

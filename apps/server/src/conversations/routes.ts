@@ -11,17 +11,17 @@ import {
   siteCountsSchema,
 } from '@live-chat/protocol/schemas';
 import { z } from 'zod';
-import { requireSiteAccess, siteAccess } from '../access/site-access';
+import { visibleConversation, visibleSiteIds } from '../access/visible';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { userOf } from '../http/guard';
+import { actorOf, USER_OR_KEY, type Actor } from '../http/guard';
 import { memberAction } from './actions';
 import { inboxCounts, inboxPage } from './inbox';
-import { messagePage, requireConversation } from './reads';
+import { messagePage } from './reads';
 import { memberMessage } from './send';
 import type { ConversationWriter } from './writer';
 
-const config = { callers: ['user'] } as const;
+const config = { callers: USER_OR_KEY } as const;
 const params = z.object({ id: idSchema });
 
 const ACTION_SUMMARIES: [ConversationAction, string][] = [
@@ -30,13 +30,8 @@ const ACTION_SUMMARIES: [ConversationAction, string][] = [
   ['close', 'Close a conversation until someone writes again'],
 ];
 
-function inboxRoutes(app: App, { db, now }: Context): void {
-  const visibleSiteIds = async (userId: string, siteId?: string): Promise<string[]> => {
-    const sites = siteId
-      ? [await requireSiteAccess(db, { userId, siteId }, now())]
-      : await siteAccess(db, { userIds: [userId] }, now());
-    return sites.map((site) => site.siteId);
-  };
+function inboxRoutes(app: App, context: Context): void {
+  const { db } = context;
 
   app.get(
     '/conversations',
@@ -49,7 +44,7 @@ function inboxRoutes(app: App, { db, now }: Context): void {
       },
     },
     async (request) => {
-      const siteIds = await visibleSiteIds(userOf(request).userId, request.query.siteId);
+      const siteIds = await visibleSiteIds(context, actorOf(request), request.query.siteId);
       return inboxPage(db, siteIds, request.query);
     },
   );
@@ -64,7 +59,7 @@ function inboxRoutes(app: App, { db, now }: Context): void {
       },
     },
     async (request) => {
-      const siteIds = await visibleSiteIds(userOf(request).userId);
+      const siteIds = await visibleSiteIds(context, actorOf(request));
       return { items: await inboxCounts(db, siteIds), nextCursor: null };
     },
   );
@@ -77,7 +72,7 @@ function readRoutes(app: App, context: Context): void {
       config,
       schema: { summary: 'Read a conversation', params, response: { 200: conversationSchema } },
     },
-    (request) => requireConversation(context, userOf(request).userId, request.params.id),
+    (request) => visibleConversation(context, actorOf(request), request.params.id),
   );
 
   app.get(
@@ -92,17 +87,19 @@ function readRoutes(app: App, context: Context): void {
       },
     },
     async (request) => {
-      const conversation = await requireConversation(
-        context,
-        userOf(request).userId,
-        request.params.id,
-      );
+      const conversation = await visibleConversation(context, actorOf(request), request.params.id);
       return messagePage(context.db, conversation, request.query);
     },
   );
 }
 
-function writeRoutes(app: App, writer: ConversationWriter): void {
+function writeRoutes(app: App, context: Context, writer: ConversationWriter): void {
+  /** The writer checks the user's access. A key has less than its owner, so it is checked first. */
+  const memberFor = async (actor: Actor, conversationId: string): Promise<string> => {
+    if (actor.accountId !== undefined) await visibleConversation(context, actor, conversationId);
+    return actor.userId;
+  };
+
   app.post(
     '/conversations/:id/messages',
     {
@@ -114,15 +111,20 @@ function writeRoutes(app: App, writer: ConversationWriter): void {
         response: { 200: messageSchema },
       },
     },
-    (request) =>
-      writer.write(memberMessage(userOf(request).userId, request.params.id, request.body)),
+    async (request) => {
+      const { id } = request.params;
+      return writer.write(memberMessage(await memberFor(actorOf(request), id), id, request.body));
+    },
   );
 
   for (const [action, summary] of ACTION_SUMMARIES) {
     app.post(
       `/conversations/:id/${action}`,
       { config, schema: { summary, params, response: { 200: conversationSchema } } },
-      (request) => writer.write(memberAction(userOf(request).userId, request.params.id, action)),
+      async (request) => {
+        const { id } = request.params;
+        return writer.write(memberAction(await memberFor(actorOf(request), id), id, action));
+      },
     );
   }
 }
@@ -130,5 +132,5 @@ function writeRoutes(app: App, writer: ConversationWriter): void {
 export function conversationRoutes(app: App, context: Context, writer: ConversationWriter): void {
   inboxRoutes(app, context);
   readRoutes(app, context);
-  writeRoutes(app, writer);
+  writeRoutes(app, context, writer);
 }

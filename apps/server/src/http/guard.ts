@@ -47,7 +47,7 @@ export function userOf({ caller }: FastifyRequest): UserCaller {
   return caller;
 }
 
-export const USER_OR_KEY = ['user'] as const;
+export const USER_OR_KEY = ['user', 'key'] as const;
 
 /** Whom a call acts for. An API key acts as its account's owner, in that account alone. */
 export interface Actor {
@@ -56,6 +56,8 @@ export interface Actor {
 }
 
 export function actorOf(request: FastifyRequest): Actor {
+  const { caller } = request;
+  if (caller?.kind === 'key') return { userId: caller.userId, accountId: caller.accountId };
   return { userId: userOf(request).userId };
 }
 

@@ -4,6 +4,9 @@ import { DAY_MS } from '../time';
 
 const VISITOR_TOKEN_LIFETIME_MS = 400 * DAY_MS;
 
+/** Marks a key as one, for people and for scanners of leaked secrets. */
+export const API_KEY_MARK = 'lck_';
+
 export interface UserCaller {
   kind: 'user';
   userId: string;
@@ -18,7 +21,14 @@ export interface VisitorCaller {
   siteId: string;
 }
 
-export type Caller = UserCaller | VisitorCaller;
+/** An API key, which stands for the owner of its account. */
+export interface KeyCaller {
+  kind: 'key';
+  userId: string;
+  accountId: string;
+}
+
+export type Caller = UserCaller | VisitorCaller | KeyCaller;
 export type CallerKind = Caller['kind'];
 export type CallerOfKind<Kind extends CallerKind> = Extract<Caller, { kind: Kind }>;
 
@@ -43,6 +53,18 @@ const IDENTIFY: { [Kind in CallerKind]: Identify<Kind> } = {
   async visitor({ signer }, token) {
     const claims = await signer.verify('visitor', token);
     return claims && { kind: 'visitor', visitorId: claims.visitorId, siteId: claims.siteId };
+  },
+
+  async key({ signer, db }, token) {
+    if (!token.startsWith(API_KEY_MARK)) return null;
+    const key = await db
+      .selectFrom('apiKeys')
+      .innerJoin('accounts', 'accounts.id', 'apiKeys.accountId')
+      .select(['accountId', 'ownerUserId as userId'])
+      .where('hash', '=', signer.hash(token))
+      .where('revokedAt', 'is', null)
+      .executeTakeFirst();
+    return key ? { kind: 'key', ...key } : null;
   },
 };
 

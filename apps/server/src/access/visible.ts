@@ -1,0 +1,32 @@
+import type { Conversation } from '@live-chat/protocol';
+import type { Context } from '../context';
+import { noSuchConversation } from '../conversations/draft';
+import { findConversation } from '../conversations/reads';
+import type { Actor } from '../http/guard';
+import { requireSiteAccess, siteAccess } from './site-access';
+
+/** All the sites that a caller may see, or the one asked for, which is refused if they may not. */
+export async function visibleSiteIds(
+  { db, now }: Context,
+  { userId, accountId }: Actor,
+  siteId?: string,
+): Promise<string[]> {
+  const sites = siteId
+    ? [await requireSiteAccess(db, { userId, accountId, siteId }, now())]
+    : await siteAccess(db, { userIds: [userId], accountId }, now());
+  return sites.map((site) => site.siteId);
+}
+
+/** Someone else's conversation gets the same answer as one that does not exist. */
+export async function visibleConversation(
+  { db, now }: Context,
+  { userId, accountId }: Actor,
+  id: string,
+): Promise<Conversation> {
+  const conversation = await findConversation(db, id);
+  if (!conversation) throw noSuchConversation();
+  const { siteId } = conversation;
+  const [access] = await siteAccess(db, { userIds: [userId], accountId, siteId }, now());
+  if (!access) throw noSuchConversation();
+  return conversation;
+}
