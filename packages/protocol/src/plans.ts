@@ -14,6 +14,18 @@ export const PLANS: Record<PlanId, PlanLimits> = {
   studio: { sites: 50, seats: 5, agentRepliesPerMonth: 5000 },
 };
 
+export const PAID_PLAN_IDS = ['creator', 'studio'] as const;
+export type PaidPlanId = (typeof PAID_PLAN_IDS)[number];
+
+export const BILLING_PERIODS = ['monthly', 'yearly'] as const;
+export type BillingPeriod = (typeof BILLING_PERIODS)[number];
+
+export const PLAN_CURRENCY = 'USD';
+export const PLAN_PRICES: Record<PaidPlanId, Record<BillingPeriod, string>> = {
+  creator: { monthly: '19.00', yearly: '190.00' },
+  studio: { monthly: '59.00', yearly: '590.00' },
+};
+
 export interface Subscription {
   plan: PlanId;
   planPeriodEnd: string | null;
@@ -50,4 +62,12 @@ export function agentStanding(
   if (quota === 0) return 'agent_not_in_plan';
   if (!site.agentEnabled) return 'agent_off';
   return agentRepliesThisMonth(account, now) < quota ? 'ready' : 'agent_quota_spent';
+}
+
+/** Shopify's plans are changed in Shopify, for as long as they last. */
+export function isBilledByShopify(
+  account: Subscription & { planSource: string },
+  now: Date,
+): boolean {
+  return account.planSource === 'shopify' && planInForce(account, now) !== 'free';
 }
