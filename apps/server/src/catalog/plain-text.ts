@@ -1,0 +1,25 @@
+import { Parser } from 'htmlparser2';
+
+const UNSEEN_TAGS = new Set(['script', 'style', 'template', 'noscript', 'svg']);
+const BLOCK_TAG =
+  /^(p|div|br|hr|li|[oud]l|dd|h[1-6]|tr|table|section|article|blockquote|pre|details|address)$/;
+const CELL_TAG = /^(td|th|dt|summary|option)$/;
+
+/** The words of some HTML, with a line for each block. */
+export function plainText(html: string): string {
+  let text = '';
+  let unseenDepth = 0;
+  const passTag = (name: string, step: number): void => {
+    if (UNSEEN_TAGS.has(name)) unseenDepth += step;
+    else if (BLOCK_TAG.test(name)) text += '\n';
+    else if (CELL_TAG.test(name)) text += ' ';
+  };
+  new Parser({
+    onopentagname: (name) => passTag(name, 1),
+    onclosetag: (name) => passTag(name, -1),
+    ontext: (words) => {
+      if (unseenDepth === 0) text += words.replace(/\s+/g, ' ');
+    },
+  }).end(html);
+  return text.replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' ')).trim();
+}
