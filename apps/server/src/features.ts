@@ -11,7 +11,6 @@ import { statsRoutes } from './stats/routes';
 import { teamRoutes } from './team/routes';
 import { trackingRoutes } from './tracking/routes';
 import { startTranslation } from './translation/start';
-import { visitorApiRoutes } from './visitor-api/routes';
 
 /** All that is built on the chat. */
 export const FEATURES: readonly Feature[] = [
@@ -27,5 +26,4 @@ export const FEATURES: readonly Feature[] = [
   startChannels,
   shopifyRoutes,
   prestashopRoutes,
-  visitorApiRoutes,
 ];

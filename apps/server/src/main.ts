@@ -12,7 +12,8 @@ function explain(error: unknown): string {
 try {
   const settings = readSettings(process.env);
   const server = await startServer(settings);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void server.close().then(() => process.exit()));
   console.log(`Live chat is ready at ${server.url}/app/`);
   if (!settings.smtpUrl) console.log('SMTP_URL is not set, so sign-in links are printed here.');
 } catch (error) {

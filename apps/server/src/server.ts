@@ -1,21 +1,14 @@
-import { EventEmitter } from 'node:events';
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { accountRoutes } from './accounts/routes';
 import { BUILT_ASSETS, type AssetFolders } from './asset-folders';
 import { authRoutes } from './auth/routes';
 import { startChat, type ChatOptions } from './chat';
-import type { Context, ServerEvents } from './context';
+import type { Context } from './context';
 import type { ConversationWriter } from './conversations/writer';
-import { openDatabase } from './db/database';
 import { FEATURES } from './features';
-import { openDiskFileStore } from './files/disk-file-store';
 import { closeApp, createApp, installPlugins, type App } from './http/app';
-import { loadSecret } from './identity/secret';
-import { createSigner } from './identity/signer';
-import { JobQueue } from './jobs/job-queue';
 import type { LogStream } from './log';
-import { createMailer, type Terminal } from './mail/mailer';
+import type { Terminal } from './mail/mailer';
+import { openContext, type Closer } from './open-context';
 import { serviceRoutes } from './pages/service-routes';
 import { staticRoutes } from './pages/static-routes';
 import type { Settings } from './settings';
@@ -45,13 +38,21 @@ export async function startServer(
   overrides: Overrides = {},
 ): Promise<RunningServer> {
   const app = createApp(settings, overrides.logStream);
-  const context = await openContext(app, settings, overrides);
+  const closers: Closer[] = [];
   const close = async (): Promise<void> => {
-    await context.jobs.stop();
-    await closeApp(app);
-    await context.db.destroy();
+    for (const closeOne of closers.splice(0).reverse()) await closeOne();
   };
   try {
+    let { publicUrl } = settings;
+    const context = await openContext(settings, closers, {
+      ...overrides,
+      log: app.log,
+      publicUrl: () => (publicUrl ??= localUrl(settings.host, portOf(app))),
+    });
+    closers.push(
+      () => closeApp(app),
+      () => context.jobs.stop(),
+    );
     await installPlugins(app, context);
     serviceRoutes(app, context);
     authRoutes(app, context);
@@ -68,28 +69,6 @@ export async function startServer(
     await close();
     throw error;
   }
-}
-
-async function openContext(app: App, settings: Settings, overrides: Overrides): Promise<Context> {
-  const { now = () => new Date(), terminal = console.log } = overrides;
-  const { log } = app;
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const signer = await createSigner(await loadSecret(settings), now);
-  const files = await openDiskFileStore(join(settings.dataDir, 'uploads'));
-  const db = await openDatabase(settings, log);
-  let { publicUrl } = settings;
-  return {
-    db,
-    settings,
-    log,
-    now,
-    signer,
-    files,
-    events: new EventEmitter<ServerEvents>(),
-    jobs: new JobQueue(db, log, now),
-    mailer: createMailer(settings, terminal),
-    publicUrl: () => (publicUrl ??= localUrl(settings.host, portOf(app))),
-  };
 }
 
 function portOf(app: App): number {

@@ -14,6 +14,22 @@ const publicUrlSchema = z
 const webAddress = z.url({ protocol: /^https?$/, error: 'Give an http:// or https:// address' });
 const flag = z.stringbool('Give true or false');
 
+const s3Schema = z
+  .url({
+    protocol: /^https?$/,
+    abort: true,
+    error: 'Give an address such as https://KEY:SECRET@host/bucket',
+  })
+  .transform((address) => new URL(address))
+  .refine((url) => url.username && url.password, 'Put KEY:SECRET@ before the host')
+  .transform((url) => ({
+    bucketUrl: url.origin + url.pathname.replace(/\/$/, ''),
+    accessKeyId: decodeURIComponent(url.username),
+    secretAccessKey: decodeURIComponent(url.password),
+    region: url.searchParams.get('region') ?? undefined,
+  }));
+export type S3Settings = z.infer<typeof s3Schema>;
+
 const environmentSchema = z.object({
   PORT: z.coerce.number('Give a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -23,6 +39,8 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Give a postgres:// address')
     .optional(),
+  S3_URL: s3Schema.optional(),
+  SITE_UPLOAD_MB: z.coerce.number('Give a number of megabytes').positive().default(5000),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'Give an smtp:// or smtps:// address' })
     .optional(),
@@ -55,6 +73,8 @@ const settingsSchema = environmentSchema.transform((env) => ({
   publicUrl: env.PUBLIC_URL,
   dataDir: resolve(env.DATA_DIR),
   databaseUrl: env.DATABASE_URL,
+  s3: env.S3_URL,
+  siteUploadBytes: env.SITE_UPLOAD_MB * 2 ** 20,
   smtpUrl: env.SMTP_URL,
   mailFrom: env.MAIL_FROM,
   secret: env.SECRET,

@@ -12,7 +12,7 @@ export interface Write {
   fail(error: unknown): void;
 }
 
-const isOutage = (error: unknown): boolean =>
+const isUnavailable = (error: unknown): boolean =>
   error instanceof ApiError && error.code === 'unavailable';
 
 /**
@@ -55,7 +55,7 @@ export class GroupCommit<Item extends Write> {
       await this.commit(batch);
     } catch (error) {
       const ids = [...new Set(batch.map((write) => write.conversationId))];
-      if (ids.length === 1 || isOutage(error)) {
+      if (ids.length === 1 || isUnavailable(error)) {
         for (const write of batch) write.fail(error);
         return;
       }

@@ -1,6 +1,7 @@
 import { ApiError } from '@live-chat/protocol';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
+import { isOutage, storageUnavailable } from '../db/outage';
 import { transact } from '../db/transaction';
 import type { Batch, Change } from './change';
 import { noSuchConversation, type Draft } from './draft';
@@ -13,6 +14,9 @@ import { saveDrafts } from './save-drafts';
  * the draft added or amended, and does nothing slow: every send in the batch waits for it.
  */
 export type FollowUp = (tx: Tx, draft: Draft) => Promise<void>;
+
+/** The same, but once for all the conversations of a commit, and after their own follow-ups. */
+export type BatchFollowUp = (tx: Tx, drafts: Draft[]) => Promise<void>;
 
 interface PendingChange extends Write {
   change: Change<unknown>;
@@ -28,6 +32,7 @@ interface Outcome {
 /** The one way in for every change to a conversation or its visitor. */
 export class ConversationWriter {
   private readonly followUps: FollowUp[] = [];
+  private readonly batchFollowUps: BatchFollowUp[] = [];
   private readonly queue = new GroupCommit<PendingChange>((pending) => this.commit(pending));
 
   /** `announce` is called after each commit, in the order of the commits. */
@@ -38,6 +43,10 @@ export class ConversationWriter {
 
   addFollowUp(followUp: FollowUp): void {
     this.followUps.push(followUp);
+  }
+
+  addBatchFollowUp(followUp: BatchFollowUp): void {
+    this.batchFollowUps.push(followUp);
   }
 
   /** Settles once the change is on disk. Changes take effect in the order of the calls. */
@@ -74,9 +83,9 @@ export class ConversationWriter {
       progress.hasBegun = true;
       return this.store(tx, pending);
     }).catch((err: unknown) => {
-      if (progress.hasBegun) throw err;
+      if (progress.hasBegun && !isOutage(err)) throw err;
       this.context.log.error({ err }, 'The database could not be reached');
-      throw new ApiError('unavailable', 'The server cannot store anything now. Try again shortly.');
+      throw storageUnavailable();
     });
     for (const draft of changed) this.announce(draft);
     for (const answer of answers) answer();
@@ -94,6 +103,7 @@ export class ConversationWriter {
     for (const draft of changed) {
       for (const followUp of this.followUps) await followUp(tx, draft);
     }
+    for (const followUp of this.batchFollowUps) await followUp(tx, changed);
     return { changed, answers };
   }
 }

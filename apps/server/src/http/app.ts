@@ -82,7 +82,7 @@ export async function installPlugins(app: App, context: Context): Promise<void> 
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Live chat API', version: '1' },
-      components: { securitySchemes: { user: bearer, visitor: bearer } },
+      components: { securitySchemes: { user: bearer, key: bearer, visitor: bearer } },
     },
     transform: jsonSchemaTransform,
   });

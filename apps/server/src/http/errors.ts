@@ -2,6 +2,7 @@ import { ApiError, ERROR_STATUS } from '@live-chat/protocol';
 import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
+import { isOutage, storageUnavailable } from '../db/outage';
 import type { Log } from '../log';
 import { SECOND_MS } from '../time';
 
@@ -33,6 +34,7 @@ export function toApiError(error: unknown, log: Log): ApiError {
   const refusal = refusalByFramework(error);
   if (refusal) return refusal;
   log.error({ err: error }, 'A call failed');
+  if (isOutage(error)) return storageUnavailable();
   return new ApiError('internal', 'The server could not complete this. Try again.');
 }
 

@@ -20,7 +20,7 @@ async function moveSockets(
   }
 }
 
-/** Keeps the team's open sockets, on any node, in the rooms of the sites that they may see. */
+/** Keeps the team's open sockets in the rooms of the sites that they may see. */
 export function followAccess(context: Context, namespaces: Namespaces): void {
   const { events, log } = context;
   // One change at a time, so that a slow lookup cannot undo a later one.

@@ -1,7 +1,11 @@
-import type { ClientEvents, TeamEvents, VisitorEvents } from '@live-chat/protocol';
+import { EventEmitter } from 'node:events';
+import type { ClientEvents, TeamEvents, TypingEvent, VisitorEvents } from '@live-chat/protocol';
 import { Server, type DefaultEventsMap, type Namespace, type Socket } from 'socket.io';
+import type { Context } from '../context';
+import type { Draft } from '../conversations/draft';
 import type { App } from '../http/app';
 import type { UserCaller, VisitorCaller } from '../identity/callers';
+import { shareRooms } from './shared-rooms';
 
 /** A client may send anything at all under these names. */
 export type UncheckedEvents = Record<keyof ClientEvents, (...parts: unknown[]) => void>;
@@ -17,6 +21,8 @@ export type TeamSocket = Socket<UncheckedEvents, TeamEvents, DefaultEventsMap, T
 export interface Namespaces {
   team: Namespace<UncheckedEvents, TeamEvents, DefaultEventsMap, TeamIdentity>;
   visitors: Namespace<UncheckedEvents, VisitorEvents, DefaultEventsMap, VisitorCaller>;
+  /** What this node has just told visitors' sockets, for those who poll instead. */
+  announced: EventEmitter<{ commit: [Draft]; typing: [TypingEvent] }>;
   /** Drops every connection in a way that makes clients come back, and takes no more. */
   close(): void;
 }
@@ -30,7 +36,7 @@ function gatherWrites(connection: Socket['conn']): void {
   });
 }
 
-export function openNamespaces(app: App): Namespaces {
+export function openNamespaces(app: App, context?: Context): Namespaces {
   let isOpen = true;
   const io = new Server(app.server, {
     serveClient: false,
@@ -39,9 +45,20 @@ export function openNamespaces(app: App): Namespaces {
     allowRequest: (_request, decide) => decide(null, isOpen),
   });
   io.engine.on('connection', gatherWrites);
+  const [team, visitors] = [io.of('/'), io.of('/visitor')];
+  const bus = context?.bus;
+  if (bus) {
+    shareRooms(team, bus);
+    shareRooms(visitors, bus);
+    // It may have been a message or a revocation. Coming back, clients are checked and catch up.
+    bus.onLoss(() => {
+      for (const { conn } of [...team.sockets.values(), ...visitors.sockets.values()]) conn.close();
+    });
+  }
   return {
-    team: io.of('/') as Namespaces['team'],
-    visitors: io.of('/visitor') as Namespaces['visitors'],
+    team: team as Namespaces['team'],
+    visitors: visitors as Namespaces['visitors'],
+    announced: new EventEmitter(),
     close() {
       isOpen = false;
       io.engine.close();

@@ -10,6 +10,7 @@ import { callerOf } from '../http/guard';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { SECOND_MS } from '../time';
 import { discardRestOfBody, readIncomingFile } from './incoming-file';
+import { requireRoom } from './room';
 import { createUploader, LINK_LIFETIME_MS, linkToUpload, uploadBehindLink } from './uploads';
 
 const PICTURE_TYPE = /^image\/(png|jpeg|gif|webp|avif|heic|heif)$/;
@@ -32,7 +33,7 @@ function downloadHeaders({ mime, name, size }: UploadRow): Record<string, string
 export async function uploadRoutes(app: App, context: Context): Promise<void> {
   await app.register(multipart);
   const storeUpload = createUploader(context);
-  const callers = ['user', 'visitor'] as const;
+  const callers = ['user', 'key', 'visitor'] as const;
 
   app.post(
     '/uploads',
@@ -46,8 +47,10 @@ export async function uploadRoutes(app: App, context: Context): Promise<void> {
     },
     async (request) => {
       const caller = callerOf(request);
-      if (caller.kind === 'visitor')
+      if (caller.kind === 'visitor') {
         requireWritable(await siteStanding(context.db, caller.siteId, context.now()));
+        await requireRoom(context, caller);
+      }
       return storeUpload(caller, await readIncomingFile(request));
     },
   );

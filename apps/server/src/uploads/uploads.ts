@@ -14,7 +14,7 @@ const UNATTACHED_LIFETIME_MS = DAY_MS;
 type StoreUpload = (uploader: Caller, file: IncomingFile) => Promise<Attachment>;
 
 const idOf = (caller: Caller): string =>
-  caller.kind === 'user' ? caller.userId : caller.visitorId;
+  caller.kind === 'visitor' ? caller.visitorId : caller.userId;
 
 export function createUploader(context: Context): StoreUpload {
   const { db, files, jobs, now } = context;
@@ -27,7 +27,12 @@ export function createUploader(context: Context): StoreUpload {
     const attachment = { key, mime, name, size: await files.put(key, content) };
     await db
       .insertInto('uploads')
-      .values({ ...attachment, uploaderId: idOf(uploader), createdAt: now().toISOString() })
+      .values({
+        ...attachment,
+        uploaderId: idOf(uploader),
+        chargedTo: uploader.kind === 'visitor' ? uploader.siteId : null,
+        createdAt: now().toISOString(),
+      })
       .execute();
     return attachment;
   };
@@ -52,7 +57,8 @@ async function maySee({ db, now }: Context, caller: Caller, upload: UploadRow): 
   const { siteId, visitorId, uploaderId } = upload;
   if (siteId === null) return idOf(caller) === uploaderId;
   if (caller.kind === 'visitor') return caller.visitorId === visitorId;
-  return (await siteAccess(db, { userIds: [caller.userId], siteId }, now())).length > 0;
+  const accountId = caller.kind === 'key' ? caller.accountId : undefined;
+  return (await siteAccess(db, { userIds: [caller.userId], siteId, accountId }, now())).length > 0;
 }
 
 export async function linkToUpload(

@@ -6,6 +6,7 @@ import { catalog } from './005-catalog';
 import { emailedReplies } from './006-emailed-replies';
 import { developer } from './007-developer';
 import { platforms } from './008-platforms';
+import { operations } from './009-operations';
 import type { Migration } from './migration';
 
 /** Run in the order of their names. A released migration is never edited: add the next one. */
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-emailed-replies': emailedReplies,
   '007-developer': developer,
   '008-platforms': platforms,
+  '009-operations': operations,
 };

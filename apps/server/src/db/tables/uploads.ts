@@ -8,6 +8,8 @@ export interface UploadRow {
   /** With `visitorId`, the conversation that holds the file. Both are null until it is attached. */
   siteId: string | null;
   visitorId: string | null;
+  /** The site whose room a visitor's upload takes. Null for the team's. */
+  chargedTo: string | null;
   createdAt: string;
 }
 

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { SECOND_MS } from '../time';
+
+/** An empty parcel shows a lost one that nothing else followed. */
+const HEARTBEAT_MS = 3 * SECOND_MS;
+
+type Notice = [topic: string, payload: unknown];
+
+export interface Parcel {
+  nodeId: string;
+  /** Counts up without gaps for each node. */
+  number: number;
+  notices: Notice[];
+}
+
+/** Carries parcels to every other node, in order, and may lose some. */
+export interface Carrier {
+  send(parcel: Parcel): void;
+  onParcel(receive: (parcel: Parcel) => void): void;
+  close(): Promise<void>;
+}
+
+/** What servers on one database tell each other. All that one turn publishes travels together. */
+export class NodeBus {
+  private readonly nodeId = randomUUID();
+  private readonly topics = new EventEmitter();
+  private readonly lastNumbers = new Map<string, number>();
+  private readonly heartbeat = setInterval(() => this.flush(), HEARTBEAT_MS);
+  private waiting: Notice[] = [];
+  private number = 0;
+  private flushing?: NodeJS.Immediate;
+
+  constructor(private readonly carrier: Carrier) {
+    carrier.onParcel((parcel) => this.receive(parcel));
+    this.flush();
+  }
+
+  publish(topic: string, payload: unknown): void {
+    this.waiting.push([topic, payload]);
+    this.flushing ??= setImmediate(() => this.flush());
+  }
+
+  /** Hears other nodes only. */
+  subscribe<Payload>(topic: string, listener: (payload: Payload) => void): void {
+    this.topics.on(topic, listener);
+  }
+
+  /** Something that another node published never arrived. */
+  onLoss(listener: () => void): void {
+    this.topics.on('loss', listener);
+  }
+
+  async close(): Promise<void> {
+    clearInterval(this.heartbeat);
+    this.flush();
+    await this.carrier.close();
+  }
+
+  private flush(): void {
+    clearImmediate(this.flushing);
+    this.flushing = undefined;
+    this.carrier.send({ nodeId: this.nodeId, number: ++this.number, notices: this.waiting });
+    this.waiting = [];
+  }
+
+  private receive({ nodeId, number, notices }: Parcel): void {
+    const last = this.lastNumbers.get(nodeId);
+    this.lastNumbers.set(nodeId, number);
+    if (last !== undefined && number !== last + 1) this.topics.emit('loss');
+    for (const [topic, payload] of notices) this.topics.emit(topic, payload);
+  }
+}
