@@ -1,7 +1,7 @@
 // Coding tools read these, so they are in English whatever the app's language.
 
 const PLACEMENT =
-  'Put it just before the closing </body> tag of the HTML that every page shares, exactly once and unchanged.';
+  'Put it just before the closing `</body>` tag of the HTML that every page shares, exactly once and unchanged.';
 
 /** What an owner pastes into Lovable's chat. */
 export function lovablePrompt(snippet: string): string {

@@ -3,10 +3,12 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
+import { describeApi, type ApiDescription } from './api-description';
+import { llmsText, markdownReference } from './api-reference';
 
 const config = { callers: 'anyone' } as const;
 
-export function serviceRoutes(app: App, { db, log }: Context): void {
+export function serviceRoutes(app: App, { db, log, publicUrl }: Context): void {
   app.get(
     '/health',
     {
@@ -25,5 +27,13 @@ export function serviceRoutes(app: App, { db, log }: Context): void {
     },
   );
 
-  app.get('/openapi.json', { config, schema: { hide: true } }, () => app.swagger());
+  const hidden = { config, schema: { hide: true } };
+  let described: ApiDescription | undefined;
+  const api = (): ApiDescription => (described ??= describeApi(app, publicUrl()));
+
+  app.get('/openapi.json', hidden, api);
+  app.get('/llms.txt', hidden, () => llmsText(api(), publicUrl()));
+  app.get('/api.md', hidden, (_request, reply) =>
+    reply.type('text/markdown; charset=utf-8').send(markdownReference(api(), publicUrl())),
+  );
 }
