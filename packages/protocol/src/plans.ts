@@ -14,6 +14,9 @@ export const PLANS: Record<PlanId, PlanLimits> = {
   studio: { sites: 50, seats: 5, agentRepliesPerMonth: 5000 },
 };
 
+/** On any plan. An invite holds no seat until it is accepted. */
+export const MAX_PENDING_INVITES = 20;
+
 export const PAID_PLAN_IDS = ['creator', 'studio'] as const;
 export type PaidPlanId = (typeof PAID_PLAN_IDS)[number];
 

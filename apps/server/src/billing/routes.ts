@@ -1,3 +1,58 @@
+import {
+  accountSchema,
+  offerSchema,
+  pageSchema,
+  purchaseSchema,
+} from '@live-chat/protocol/schemas';
+import { readMe } from '../accounts/users';
 import type { Feature } from '../feature';
+import { userOf } from '../http/guard';
+import { listOffers, purchase, restorePurchase } from './purchases';
+import { planNoticeJob } from './set-plan';
 
-export const billingRoutes: Feature = () => undefined;
+const config = { callers: ['user'] } as const;
+const response = { 200: accountSchema };
+
+export const billingRoutes: Feature = (app, context) => {
+  const { db, now } = context;
+  // Notices may be waiting from before this start, or come from the command line.
+  planNoticeJob(context);
+
+  app.get(
+    '/billing/offers',
+    {
+      config,
+      schema: {
+        summary: 'The plans on sale, which is none where test purchases are off',
+        response: { 200: pageSchema(offerSchema) },
+      },
+    },
+    () => ({ items: listOffers(context), nextCursor: null }),
+  );
+
+  app.post(
+    '/billing/purchase',
+    {
+      config,
+      schema: { summary: 'Make a test purchase, for no money', body: purchaseSchema, response },
+    },
+    async (request) => {
+      const { userId } = userOf(request);
+      await purchase(context, userId, request.body);
+      return (await readMe(db, userId, now())).account;
+    },
+  );
+
+  app.post(
+    '/billing/restore',
+    {
+      config,
+      schema: { summary: 'Grant the latest test purchase again, if it still runs', response },
+    },
+    async (request) => {
+      const { userId } = userOf(request);
+      await restorePurchase(context, userId);
+      return (await readMe(db, userId, now())).account;
+    },
+  );
+};

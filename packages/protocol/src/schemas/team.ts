@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { PLANS } from '../plans';
 import { idSchema, textSchema, timestampSchema } from './common';
 
-export const MAX_PENDING_INVITES = 20;
-
 export const assignmentSchema = z.object({
   siteIds: z
     .array(idSchema)
