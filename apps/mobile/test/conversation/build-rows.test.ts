@@ -36,11 +36,13 @@ const sourceOf = (thread: Thread): RowSource => ({
   ...thread,
 });
 
-/** The list and its tail, as one sequence that reads as the screen does. */
+/** The list and its tail, with each caption folded back into its message. */
 function rowsOf(thread: Thread) {
-  const { captioned, rows } = buildTail(sourceOf(thread), thread.queued ?? []);
-  const listed = buildRows(sourceOf(thread)).slice(0, -1);
-  return [...listed.map((row) => (row.key === captioned?.key ? captioned : row)), ...rows];
+  const source = sourceOf(thread);
+  const rows = [...buildRows(source).slice(0, -1), ...buildTail(source, thread.queued ?? [])];
+  return rows
+    .map((row, index) => (rows[index + 1]?.kind === 'caption' ? { ...row, endsGroup: true } : row))
+    .filter((row) => row.kind !== 'caption');
 }
 
 const outline = (source: Thread) =>
@@ -155,7 +157,7 @@ test('leaves the rows already shown as they were when history arrives', () => {
   expect(rowsOf({ messages }).slice(-before.length)).toEqual(before);
 });
 
-test('makes a new object only for a message that continues a group', () => {
+test('keeps every earlier row object when a message arrives', () => {
   const messages = Array.from({ length: 5000 }, (_, index) => entry(index + 1));
   const before = buildRows(sourceOf({ messages }));
   const held = new Set(before);
@@ -164,5 +166,5 @@ test('makes a new object only for a message that continues a group', () => {
       .filter((row) => !held.has(row))
       .map(({ key }) => key);
   expect(changedBy(entry(5001))).toEqual(['5001']);
-  expect(changedBy(reply(5001))).toEqual(['5000', 'client-5001']);
+  expect(changedBy(reply(5001))).toEqual(['caption:5000', 'client-5001']);
 });

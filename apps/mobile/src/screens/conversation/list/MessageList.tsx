@@ -26,7 +26,7 @@ const DRAW_DISTANCE = 250;
 /** A screenful in one pass, where the default takes five. */
 const FIRST_BATCH = { initialDrawBatchSize: 12 };
 /** So few rows are all drawn in one pass. FlashList guesses 200 points for each. */
-const SHORT_LIST = { rows: 30, drawDistance: 30 * 200 };
+const SHORT_LIST = { rows: 50, drawDistance: 50 * 200 };
 /** On the web, "on-drag" would blur the composer each time the list follows a message. */
 const KEYBOARD_DISMISS = Platform.select({ ios: 'interactive', default: 'none' } as const);
 

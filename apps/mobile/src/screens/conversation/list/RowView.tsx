@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../../theme';
 import { AgentMessage } from '../messages/AgentMessage';
+import { Caption } from '../messages/Caption';
 import { ChangeLine, DayLine, UnreadLine } from '../messages/Lines';
 import { PersonMessage } from '../messages/PersonMessage';
 import type { Row } from './rows';
@@ -27,6 +28,8 @@ function contentOf({ row, onToggleOriginals }: Props): ReactElement | null {
       return <UnreadLine />;
     case 'change':
       return <ChangeLine row={row} />;
+    case 'caption':
+      return <Caption row={row} onToggleOriginals={onToggleOriginals} />;
     case 'end':
       return null;
     case 'message': {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useTeamClient } from '../../../hooks/useTeamClient';
-import { Caption } from '../messages/Caption';
 import { Typists } from '../messages/Typists';
 import { buildTail } from './build-rows';
 import type { RowSource } from './rows';
@@ -40,14 +39,9 @@ export function ThreadTail({
   const leaving = useDeferredValue(queued).filter(
     (entry) => !queued.some(({ clientId }) => clientId === entry.clientId),
   );
-  const { captioned, rows } = buildTail(source, [...leaving, ...queued]);
+  const rows = buildTail(source, [...leaving, ...queued]);
   return (
     <>
-      {captioned && (
-        <View style={column}>
-          <Caption row={captioned} onToggleOriginals={onToggleOriginals} />
-        </View>
-      )}
       {rows.map((row) => (
         <RowView key={row.key} row={row} onToggleOriginals={onToggleOriginals} />
       ))}

@@ -1,15 +1,7 @@
 import type { Message } from '@live-chat/protocol';
 import type { OutboxEntry } from '@live-chat/sync';
 import { startOfDay } from 'date-fns/startOfDay';
-import {
-  isUnread,
-  seqOf,
-  type Tail,
-  type ChangeRow,
-  type MessageRow,
-  type Row,
-  type RowSource,
-} from './rows';
+import { isUnread, seqOf, type ChangeRow, type MessageRow, type Row, type RowSource } from './rows';
 
 const GROUP_GAP_MS = 5 * 60_000;
 const END: Row = { kind: 'end', key: 'end' };
@@ -25,13 +17,12 @@ interface Moment {
  */
 export function buildRows(source: RowSource): Row[] {
   const rows = arrange(source, []);
-  const last = rows.at(-1);
-  if (lendsCaption(last)) last.endsGroup = false;
+  if (rows.at(-1)?.kind === 'caption') rows.pop();
   return [...rows, END];
 }
 
-/** What follows the list. The last caption is here, so that adding to its group redraws no row. */
-export function buildTail(source: RowSource, queued: readonly OutboxEntry[]): Tail {
+/** What follows the list: its last caption, and the replies that are not stored yet. */
+export function buildTail(source: RowSource, queued: readonly OutboxEntry[]): Row[] {
   const { messages, userId } = source;
   // A reply is in the thread a moment before it leaves the queue.
   const unsent = queued.filter(
@@ -44,13 +35,20 @@ export function buildTail(source: RowSource, queued: readonly OutboxEntry[]): Ta
     { ...source, messages: messages.slice(-1), hasOlder: true, unreadAfter: null },
     unsent,
   );
-  const last = seqOf(rows[0]) === undefined ? undefined : rows.shift();
-  return { captioned: lendsCaption(last) && last.endsGroup ? last : null, rows };
+  return seqOf(rows[0]) === undefined ? rows : rows.slice(1);
 }
 
-/** The agent's and a teammate's captions name their author, so they stay with the message. */
-function lendsCaption(row: Row | undefined): row is MessageRow {
-  return row?.kind === 'message' && (row.author === 'visitor' || row.author === 'self');
+/**
+ * As a row of its own, a caption comes and goes without redrawing its message. One that names its
+ * author or offers Retry stays with the message.
+ */
+function splitOffCaption(row: Row): Row[] {
+  const isPlain = row.kind === 'message' && ['visitor', 'self'].includes(row.author);
+  if (!isPlain || !row.endsGroup || row.delivery === 'failed') return [row];
+  return [
+    { ...row, endsGroup: false },
+    { ...row, kind: 'caption', key: `caption:${row.key}` },
+  ];
 }
 
 function arrange(source: RowSource, queued: readonly OutboxEntry[]): Row[] {
@@ -83,7 +81,7 @@ function arrange(source: RowSource, queued: readonly OutboxEntry[]): Row[] {
     if (row) add(row, momentOf(message));
   }
   for (const entry of queued) add(queuedRow(entry), momentOf(entry));
-  return rows;
+  return rows.flatMap(splitOffCaption);
 }
 
 /** Hands back the earlier object for each row that is unchanged, so that the list skips it. */

@@ -19,6 +19,8 @@ export interface MessageRow {
   endsGroup: boolean;
 }
 
+export type CaptionRow = Omit<MessageRow, 'kind'> & { kind: 'caption' };
+
 export interface ChangeRow {
   kind: 'change';
   key: string;
@@ -29,18 +31,12 @@ export interface ChangeRow {
 
 export type Row =
   | MessageRow
+  | CaptionRow
   | ChangeRow
   | { kind: 'day'; key: string; day: number }
   | { kind: 'unread'; key: string }
   /** Always last, and empty: it gives the list its very end to open at. */
   | { kind: 'end'; key: string };
-
-export interface Tail {
-  /** The list's last row, if its group ends there. */
-  captioned: MessageRow | null;
-  /** Replies that are not stored yet. */
-  rows: Row[];
-}
 
 export interface RowSource {
   messages: readonly Message[];

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useStrings, type Translate } from '../../../i18n';
 import { makeStyles, useTheme } from '../../../theme';
-import type { MessageRow } from '../list/rows';
+import type { CaptionRow, MessageRow } from '../list/rows';
 import { CaptionAction } from './CaptionAction';
 import { clockTime } from './clock-time';
 
@@ -16,8 +16,10 @@ export interface MessageProps {
   onToggleOriginals: () => void;
 }
 
+type Props = Omit<MessageProps, 'row'> & { row: MessageRow | CaptionRow };
+
 /** The small line under a group: who, when, how far it got, and whether it is translated. */
-export function Caption({ row, onToggleOriginals }: MessageProps): ReactElement {
+export function Caption({ row, onToggleOriginals }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -52,7 +54,7 @@ export function Caption({ row, onToggleOriginals }: MessageProps): ReactElement 
   );
 }
 
-function translationNote({ translation, stored }: MessageRow, t: Translate): string | null {
+function translationNote({ translation, stored }: Props['row'], t: Translate): string | null {
   if (translation === 'none') return null;
   if (translation === 'failed') return t('conversation.translation.failed');
   if (translation === 'hidden') return t('conversation.translation.original');
