@@ -37,13 +37,17 @@ export class ServerProcess extends ApiClient {
     await new Promise<void>((resolve, reject) => {
       child.once('exit', () => reject(new Error('The server ended before it was ready')));
       child.stdout.on('data', (output: Buffer) => {
-        if (output.includes(`${this.url}/app/`)) resolve();
+        if (output.includes('is ready at')) resolve();
       });
     });
   }
 
-  async stop(): Promise<void> {
-    if (this.child?.kill()) await once(this.child, 'exit');
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
+  async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+    if (this.child?.kill(signal)) await once(this.child, 'exit');
   }
 
   async close(): Promise<void> {

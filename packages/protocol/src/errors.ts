@@ -27,6 +27,8 @@ export interface ErrorBody {
   code: ErrorCode;
   message: string;
   retryAfterMs?: number;
+  /** The particular cause, for a client that words it in its own language. */
+  reason?: { code: string; detail: string | null };
 }
 
 /** Thrown by the server to refuse a call, and rebuilt by clients from the answer. */
@@ -35,16 +37,18 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly retryAfterMs?: number,
+    readonly reason?: ErrorBody['reason'],
   ) {
     super(message);
   }
 
-  static from({ code, message, retryAfterMs }: ErrorBody): ApiError {
-    return new ApiError(code, message, retryAfterMs);
+  static from({ code, message, retryAfterMs, reason }: ErrorBody): ApiError {
+    return new ApiError(code, message, retryAfterMs, reason);
   }
 
   toJSON(): ErrorBody {
-    return { code: this.code, message: this.message, retryAfterMs: this.retryAfterMs };
+    const { code, message, retryAfterMs, reason } = this;
+    return { code, message, retryAfterMs, reason };
   }
 }
 

@@ -36,7 +36,7 @@ function gatherWrites(connection: Socket['conn']): void {
   });
 }
 
-export function openNamespaces(app: App, context?: Context): Namespaces {
+export function openNamespaces(app: App, { bus }: Context): Namespaces {
   let isOpen = true;
   const io = new Server(app.server, {
     serveClient: false,
@@ -46,7 +46,6 @@ export function openNamespaces(app: App, context?: Context): Namespaces {
   });
   io.engine.on('connection', gatherWrites);
   const [team, visitors] = [io.of('/'), io.of('/visitor')];
-  const bus = context?.bus;
   if (bus) {
     shareRooms(team, bus);
     shareRooms(visitors, bus);

@@ -117,7 +117,7 @@ export class VisitorPeer extends Peer {
   }
 }
 
-async function newVisitorToken(api: ApiClient, site: Site): Promise<string> {
+export async function newVisitorToken(api: ApiClient, site: Site): Promise<string> {
   const origin = `https://${site.domains[0]}`;
   const { visitorToken } = await api.call<{ visitorToken: string }>('POST', '/visitor/sessions', {
     headers: { origin },
