@@ -1,11 +1,8 @@
 import type { Conversation, MessagePage, MessageQuery } from '@live-chat/protocol';
 import { LIMITS } from '@live-chat/protocol';
 import type { Expression } from 'kysely';
-import { siteAccess } from '../access/site-access';
-import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { detailsOf } from '../visitors/visitor-rows';
-import { noSuchConversation } from './draft';
 import { conversationOf, messageOf } from './rows';
 
 /** One statement, so that each conversation and its visitor are of the same version. */
@@ -26,19 +23,6 @@ export async function findConversations(
 export async function findConversation(db: Db, id: string): Promise<Conversation | null> {
   const [conversation] = await findConversations(db, [id]);
   return conversation ?? null;
-}
-
-/** Someone else's conversation gets the same answer as one that does not exist. */
-export async function requireConversation(
-  { db, now }: Context,
-  userId: string,
-  id: string,
-): Promise<Conversation> {
-  const conversation = await findConversation(db, id);
-  if (!conversation) throw noSuchConversation();
-  const [access] = await siteAccess(db, { userIds: [userId], siteId: conversation.siteId }, now());
-  if (!access) throw noSuchConversation();
-  return conversation;
 }
 
 export async function messagePage(

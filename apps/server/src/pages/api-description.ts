@@ -31,6 +31,7 @@ export interface Operation {
 
 export interface ApiDescription {
   paths: Record<string, Record<string, Operation>>;
+  components: object;
 }
 
 const FAILURE_SCHEMA: JsonSchema = {
@@ -51,7 +52,7 @@ const FAILURE_SCHEMA: JsonSchema = {
 
 /** The OpenAPI document that the routes' schemas give, with what all routes have in common. */
 export function describeApi(app: App, publicUrl: string): ApiDescription {
-  const generated = structuredClone(app.swagger()) as ApiDescription & { components: object };
+  const generated = structuredClone(app.swagger()) as object as ApiDescription;
   const failure = { $ref: '#/components/responses/Failure' };
   for (const operation of Object.values(generated.paths).flatMap((path) => Object.values(path))) {
     Object.assign(operation.responses, { default: failure });

@@ -18,7 +18,7 @@ export interface ChannelRow {
   sealedUrl: string | null;
   events: string;
   lastResult: string | null;
-  /** Set when the receiver asked for a pause. */
+  /** Nothing is posted before this. */
   pausedUntil: string | null;
   createdAt: string;
 }
