@@ -25,7 +25,6 @@ export function ConversationPane(props: Props): ReactElement {
   return (
     <View style={styles.pane}>
       <View style={styles.contained}>
-        {' '}
         <KeyboardFrame>
           <OpenConversation key={props.conversationId} {...props} />
         </KeyboardFrame>
