@@ -117,6 +117,12 @@ const STYLES: Record<BubbleStyle, (color: string) => StyleValues> = {
   },
 };
 
+/** "teal", "f80" or "rgb(0, 128, 128)" as a site stores it, or null if the text is no colour. */
+export function hexColorOf(text: string): string | null {
+  const color = tinycolor(text);
+  return color.isValid() && color.getAlpha() === 1 ? color.toHexString().toUpperCase() : null;
+}
+
 /** Every text in the result has a contrast of at least 4.5:1, whatever the owner's colour. */
 export function bubbleTheme(style: BubbleStyle, color: string): BubbleTheme {
   const values = STYLES[style](tinycolor(color).toHexString());

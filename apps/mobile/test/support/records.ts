@@ -7,7 +7,14 @@ export const page = (items) => ({ items, nextCursor: null });
 export function aMe(email = 'maya@example.com'): Me {
   const [name] = email.split('@');
   return {
-    user: { id: `user-${name}`, email, displayName: name, locale: 'en', theme: 'system' },
+    user: {
+      id: `user-${name}`,
+      email,
+      displayName: name,
+      locale: 'en',
+      chosenLocale: null,
+      theme: 'system',
+    },
     account: {
       id: `account-${name}`,
       ownerUserId: `user-${name}`,
@@ -29,6 +36,8 @@ export function aSite(fields: Partial<Site> = {}): Site {
     name: 'Linen & Co',
     domains: ['linen.example'],
     publicKey: 'key',
+    trackingSnippet: '<script async src="https://chat.example/track.js" data-site="key"></script>',
+    agentStanding: 'agent_not_in_plan',
     snippet: '<script async src="https://chat.example/bubble.js" data-site="key"></script>',
     bubbleStyle: 'soft',
     color: '#EFA04E',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   agentRepliesThisMonth,
   LIMITS,
@@ -6,6 +7,7 @@ import {
   usageMonthOf,
   type Locale,
   type Me,
+  type UserChanges,
 } from '@live-chat/protocol';
 import type { Db, Tx } from '../db/database';
 
@@ -47,6 +49,25 @@ async function createAccount(tx: Tx, userId: string, now: Date): Promise<void> {
     .insertInto('memberships')
     .values({ accountId, userId, role: 'owner', ordinal: 0, createdAt })
     .execute();
+}
+
+/** Returns whether anything changed. */
+export async function changeUser(tx: Tx, userId: string, changes: UserChanges): Promise<boolean> {
+  const before = await tx
+    .selectFrom('users')
+    .select(['locale', 'chosenLocale', 'theme'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  const { locale: chosenLocale = before.chosenLocale, theme = before.theme } = changes;
+  const after = {
+    locale: chosenLocale ?? changes.deviceLocale ?? before.locale,
+    chosenLocale,
+    theme,
+  };
+  if (isDeepStrictEqual(before, after)) return false;
+  await tx.updateTable('users').set(after).where('id', '=', userId).execute();
+  return true;
 }
 
 /** The account is given as it stands now: an ended plan is Free, and a new month starts at 0. */

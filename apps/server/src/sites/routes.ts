@@ -11,13 +11,22 @@ import {
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { userOf } from '../http/guard';
+import { actorOf, USER_OR_KEY } from '../http/guard';
 import { RATE_LIMITS } from '../http/rate-limits';
+import { noContent } from '../http/responses';
 import { admitBubble } from './admission';
-import { changeSite, createSite, listSites, markInstalled, readSite } from './sites';
+import { deleteSite } from './delete-site';
+import {
+  changeSite,
+  createSite,
+  listSites,
+  markInstalled,
+  readSite,
+  requireSiteOwner,
+} from './sites';
 import { createTrialLink, trialPageRoute } from './trial';
 
-const config = { callers: ['user'] } as const;
+const config = { callers: USER_OR_KEY };
 const params = z.object({ siteId: idSchema });
 const response = { 200: siteSchema };
 
@@ -32,7 +41,7 @@ export function siteRoutes(app: App, context: Context): void {
       },
     },
     async (request) => ({
-      items: await listSites(context, userOf(request).userId),
+      items: await listSites(context, actorOf(request)),
       nextCursor: null,
     }),
   );
@@ -40,13 +49,13 @@ export function siteRoutes(app: App, context: Context): void {
   app.post(
     '/sites',
     { config, schema: { summary: 'Create a site', body: newSiteSchema, response } },
-    (request) => createSite(context, userOf(request).userId, request.body),
+    (request) => createSite(context, actorOf(request).userId, request.body),
   );
 
   app.get(
     '/sites/:siteId',
     { config, schema: { summary: 'One site', params, response } },
-    (request) => readSite(context, { ...userOf(request), ...request.params }),
+    (request) => readSite(context, { ...actorOf(request), ...request.params }),
   );
 
   app.patch(
@@ -55,7 +64,25 @@ export function siteRoutes(app: App, context: Context): void {
       config,
       schema: { summary: 'Change a site, as its owner', params, body: siteChangesSchema, response },
     },
-    (request) => changeSite(context, { ...userOf(request), ...request.params }, request.body),
+    (request) => changeSite(context, { ...actorOf(request), ...request.params }, request.body),
+  );
+
+  app.delete(
+    '/sites/:siteId',
+    {
+      config,
+      schema: {
+        summary: 'Delete a site with all its data and files, as its owner',
+        params,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const { siteId } = request.params;
+      await requireSiteOwner(context.db, { ...actorOf(request), siteId }, context.now());
+      await deleteSite(context, siteId);
+      return reply.code(204).send();
+    },
   );
 
   app.post(
@@ -68,7 +95,7 @@ export function siteRoutes(app: App, context: Context): void {
         response: { 200: signedLinkSchema },
       },
     },
-    (request) => createTrialLink(context, { ...userOf(request), ...request.params }),
+    (request) => createTrialLink(context, { ...actorOf(request), ...request.params }),
   );
 
   trialPageRoute(app, context);

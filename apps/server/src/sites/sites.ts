@@ -6,17 +6,19 @@ import {
   requireWritable,
   siteAccess,
   siteStanding,
+  siteStandings,
   type SiteAccess,
 } from '../access/site-access';
 import type { Context } from '../context';
-import type { Tx } from '../db/database';
+import type { Db, Tx } from '../db/database';
 import type { SiteRow } from '../db/tables/sites';
 import { afterCommit, transact } from '../db/transaction';
+import type { Actor } from '../http/guard';
 import { randomToken } from '../identity/secret';
 import { trackingSnippet } from '../tracking/snippet';
 import { domainsOf } from './admission';
 
-type SiteOfUser = Pick<SiteAccess, 'userId' | 'siteId'>;
+type SiteOfActor = Actor & { siteId: string };
 
 const NEW_SITE_SETTINGS = {
   bubbleStyle: 'soft',
@@ -27,39 +29,55 @@ const NEW_SITE_SETTINGS = {
   agentInstructions: '',
 } as const;
 
-function toSite(row: SiteRow, { role, readOnly }: SiteAccess, publicUrl: string): Site {
+/** A site that was deleted since its grant was read is left out. */
+async function loadSites({ db, now, publicUrl }: Context, grants: SiteAccess[]): Promise<Site[]> {
+  if (grants.length === 0) return [];
+  const siteIds = grants.map(({ siteId }) => siteId);
+  const rows = await db.selectFrom('sites').selectAll().where('id', 'in', siteIds).execute();
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const standings = await siteStandings(db, siteIds, now());
+  return grants.flatMap(({ siteId, role, readOnly }) => {
+    const row = rowsById.get(siteId);
+    const standing = standings.get(siteId);
+    if (!row || !standing) return [];
+    return { ...describe(row, publicUrl()), role, readOnly, agentStanding: standing.agent };
+  });
+}
+
+function describe(
+  row: SiteRow,
+  publicUrl: string,
+): Omit<Site, 'role' | 'readOnly' | 'agentStanding'> {
   return {
     ...row,
     domains: domainsOf(row),
     agentEnabled: row.agentEnabled === 1,
     snippet: `<script async src="${publicUrl}/bubble.js" data-site="${row.publicKey}"></script>`,
     trackingSnippet: trackingSnippet(publicUrl, row.publicKey),
-    role,
-    readOnly,
   };
 }
 
-/** From every account that the user is in, oldest first. */
-export async function listSites({ db, now, publicUrl }: Context, userId: string): Promise<Site[]> {
-  const grants = await siteAccess(db, { userIds: [userId] }, now());
-  if (grants.length === 0) return [];
-  const siteIds = grants.map(({ siteId }) => siteId);
-  const rows = await db.selectFrom('sites').selectAll().where('id', 'in', siteIds).execute();
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return grants.flatMap((grant) => {
-    const row = rowsById.get(grant.siteId);
-    return row ? toSite(row, grant, publicUrl()) : [];
-  });
+/** From every account that the caller may see, oldest first. */
+export async function listSites(context: Context, { userId, accountId }: Actor): Promise<Site[]> {
+  const { db, now } = context;
+  return loadSites(context, await siteAccess(db, { userIds: [userId], accountId }, now()));
 }
 
-export async function readSite({ db, now, publicUrl }: Context, target: SiteOfUser): Promise<Site> {
-  const access = await requireSiteAccess(db, target, now());
-  const row = await db
-    .selectFrom('sites')
-    .selectAll()
-    .where('id', '=', target.siteId)
-    .executeTakeFirstOrThrow();
-  return toSite(row, access, publicUrl());
+export async function readSite(context: Context, target: SiteOfActor): Promise<Site> {
+  const access = await requireSiteAccess(context.db, target, context.now());
+  const [site] = await loadSites(context, [access]);
+  if (!site) throw new ApiError('not_found', 'There is no such site');
+  return site;
+}
+
+export async function requireSiteOwner(
+  db: Db,
+  target: SiteOfActor,
+  now: Date,
+): Promise<SiteAccess> {
+  const access = await requireSiteAccess(db, target, now);
+  if (access.role !== 'owner') throw new ApiError('forbidden', 'Only the owner can change a site');
+  return access;
 }
 
 /** Adds a site to the account that the user owns. */
@@ -120,7 +138,7 @@ async function takePlaceInPlan(
 
 export async function changeSite(
   context: Context,
-  target: SiteOfUser,
+  target: SiteOfActor,
   changes: SiteChanges,
 ): Promise<Site> {
   const { domains, agentEnabled, ...plainChanges } = changes;
@@ -143,13 +161,11 @@ export async function changeSite(
 
 async function requireMayChange(
   tx: Tx,
-  target: SiteOfUser,
+  target: SiteOfActor,
   changes: SiteChanges,
   now: Date,
 ): Promise<void> {
-  const access = await requireSiteAccess(tx, target, now);
-  if (access.role !== 'owner') throw new ApiError('forbidden', 'Only the owner can change a site');
-  requireWritable(access);
+  requireWritable(await requireSiteOwner(tx, target, now));
   if (
     changes.agentEnabled &&
     (await siteStanding(tx, target.siteId, now)).agent === 'agent_not_in_plan'
@@ -170,7 +186,11 @@ export async function markInstalled(context: Context, siteId: string): Promise<v
   });
 }
 
-async function announceSiteChange({ events, now }: Context, tx: Tx, siteId: string): Promise<void> {
+export async function announceSiteChange(
+  { events, now }: Context,
+  tx: Tx,
+  siteId: string,
+): Promise<void> {
   const userIds = (await siteAccess(tx, { siteId }, now())).map(({ userId }) => userId);
   afterCommit(tx, () => events.emit('access:changed', userIds));
 }

@@ -6,6 +6,7 @@ import type { SiteRow } from '../db/tables/sites';
 import { html } from '../html/html';
 import { browserLocale, sendPage } from '../html/page';
 import type { App } from '../http/app';
+import type { Actor } from '../http/guard';
 import { MINUTE_MS } from '../time';
 import { sampleShop } from './sample-shop';
 import { SAMPLE_SHOP_STRINGS } from './strings';
@@ -15,9 +16,9 @@ const GONE = 410;
 
 export async function createTrialLink(
   { db, signer, now, publicUrl }: Context,
-  { userId, siteId }: { userId: string; siteId: string },
+  { siteId, ...actor }: Actor & { siteId: string },
 ): Promise<SignedLink> {
-  requireWritable(await requireSiteAccess(db, { userId, siteId }, now()));
+  requireWritable(await requireSiteAccess(db, { ...actor, siteId }, now()));
   const { token, expiresAt } = await signer.sign('trial', { siteId }, TRIAL_LIFETIME_MS);
   return { url: `${publicUrl()}/sample-shop?trial=${token}`, expiresAt };
 }

@@ -98,7 +98,10 @@ describe('the plan', () => {
       planPeriodEnd: isoAfter(server.context.now(), -DAY_MS),
     });
 
-    expect(await sitesOf(owner)).toEqual([site, { ...newer, readOnly: true }]);
+    expect(await sitesOf(owner)).toEqual([
+      site,
+      { ...newer, readOnly: true, agentStanding: 'agent_not_in_plan' },
+    ]);
     expect((await as<Me>(owner, 'GET', '/me')).body.account.plan).toBe('free');
     expect((await as(owner, 'PATCH', `/sites/${newer.id}`, { name: 'x' })).error?.code).toBe(
       'site_read_only',
@@ -130,7 +133,10 @@ describe('access', () => {
     const own = await server.createSite(member);
     await server.setMember(owner, member, [site.id]);
 
-    expect(await sitesOf(member)).toEqual([{ ...site, role: 'member' }, own]);
+    expect(await sitesOf(member)).toEqual([
+      { ...site, role: 'member', agentStanding: 'agent_off' },
+      own,
+    ]);
     expect((await as(member, 'GET', `/sites/${unassigned.id}`)).status).toBe(404);
     expect((await as(member, 'PATCH', `/sites/${site.id}`, { name: 'x' })).error?.code).toBe(
       'forbidden',

@@ -42,6 +42,8 @@ export const siteSchema = siteSettingsSchema.extend({
   role: z.enum(['owner', 'member']),
   /** Past the plan's limit: history can be read, and nothing can be written. */
   readOnly: z.boolean(),
+  /** Whether the agent can answer now or, if not, why. */
+  agentStanding: z.enum(['ready', 'agent_off', 'agent_not_in_plan', 'agent_quota_spent']),
   /** When the bubble first loaded on a listed domain. */
   installedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
