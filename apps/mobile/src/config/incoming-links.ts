@@ -1,10 +1,10 @@
 import * as Linking from 'expo-linking';
-import { parseSignInLink, type SignInLink } from './sign-in-link';
+import { parseIncomingLink, type IncomingLink } from './incoming-link';
 
 /** Reports the link that started the app, and later ones until the returned function is called. */
-export function watchSignInLinks(onLink: (link: SignInLink) => void): () => void {
+export function watchLinks(onLink: (link: IncomingLink) => void): () => void {
   const report = (url: string | null): void => {
-    const link = parseSignInLink(url);
+    const link = parseIncomingLink(url);
     if (link) onLink(link);
   };
   report(Linking.getLinkingURL());

@@ -1,14 +1,22 @@
+import type { IncomingLink } from './incoming-link';
 import { DEFAULT_SERVER } from './server-address';
-import type { SignInLink } from './sign-in-link';
 import { WEBSITE_PATH } from './website-path';
 
-/** Reports the token of `/app/sign-in#token=…`, and takes it out of the address and history. */
-export function watchSignInLinks(onLink: (link: SignInLink) => void): () => void {
+/** Reads `/app/sign-in#token=…` and `/app/invite/…`. */
+function linkInAddressBar(server: string): IncomingLink | null {
+  const signIn = new URLSearchParams(location.hash.slice(1)).get('token');
+  if (signIn) return { kind: 'sign-in', server, token: signIn };
+  const invite = /\/invite\/([\w-]+)$/.exec(location.pathname)?.[1];
+  return invite ? { kind: 'invite', server, token: invite } : null;
+}
+
+/** Reports a link, and takes its token out of the address and history. */
+export function watchLinks(onLink: (link: IncomingLink) => void): () => void {
   const take = (): void => {
-    const token = new URLSearchParams(location.hash.slice(1)).get('token');
-    if (!token || !DEFAULT_SERVER) return;
+    const link = DEFAULT_SERVER && linkInAddressBar(DEFAULT_SERVER);
+    if (!link) return;
     clearAddressBar();
-    onLink({ server: DEFAULT_SERVER, token });
+    onLink(link);
   };
   take();
   addEventListener('hashchange', take);

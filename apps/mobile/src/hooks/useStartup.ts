@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { sessionKeeper } from '../api/http';
-import { clearAddressBar, watchSignInLinks } from '../config/incoming-links';
+import { clearAddressBar, watchLinks } from '../config/incoming-links';
 import { loadChosenServer } from '../stores/chosen-server';
 import { receiveLink } from '../stores/link-sign-in';
 import { followSession } from '../stores/running-client';
 
-/** Reads what the device remembers, and only then any sign-in link. True once it has. */
+/** Reads what the device remembers, and only then any sign-in or invite link. True once it has. */
 export function useStartup(): boolean {
   const [isRestored, setRestored] = useState(false);
   const [isStarted, setStarted] = useState(false);
@@ -18,7 +18,7 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     if (!isRestored) return;
-    const stops = [followSession(), watchSignInLinks(receiveLink), clearAddressAtSignOut()];
+    const stops = [followSession(), watchLinks(receiveLink), clearAddressAtSignOut()];
     setStarted(true);
     return () => stops.forEach((stop) => stop());
   }, [isRestored]);

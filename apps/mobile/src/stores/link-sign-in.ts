@@ -1,27 +1,43 @@
 import { create } from 'zustand';
 import { revokeTokens } from '../api/auth';
 import { sessionKeeper } from '../api/http';
-import type { SignInLink } from '../config/sign-in-link';
-import { useChosenServer } from './chosen-server';
+import { isActive } from '../api/session';
+import type { IncomingLink } from '../config/incoming-link';
+import { openInvite } from '../navigation/actions';
+import { chooseServer, useChosenServer } from './chosen-server';
 import { displacedBy, redeem, signIn, type Newcomer } from './sign-in';
+import { keepInvite } from './waiting-invite';
 
 export type LinkStep =
-  | { name: 'other-server'; link: SignInLink }
+  | { name: 'other-server'; link: IncomingLink }
   | { name: 'working' }
   | { name: 'other-user'; newcomer: Newcomer; currentEmail: string }
   | { name: 'failed'; error: unknown; retry: () => void };
 
-/** How far an opened sign-in link has got. Null when there is none. */
+/** How far an opened link has got. Null when there is none. */
 export const useLinkStep = create<{ step: LinkStep | null }>(() => ({ step: null }));
 
 /** Anyone can write a link, so a server is not contacted on a link's word alone. */
-export function receiveLink(link: SignInLink): void {
+export function receiveLink(link: IncomingLink): void {
   const known = sessionKeeper.store.getState().session?.server ?? useChosenServer.getState().server;
   if (link.server === known) followLink(link);
   else useLinkStep.setState({ step: { name: 'other-server', link } });
 }
 
-export function followLink({ server, token }: SignInLink): void {
+export function followLink(link: IncomingLink): void {
+  if (link.kind === 'invite') followInvite(link);
+  else followSignIn(link);
+}
+
+/** With nobody signed in, the invite opens after the sign-in. */
+function followInvite(link: IncomingLink): void {
+  keepInvite(link);
+  chooseServer(link.server);
+  useLinkStep.setState({ step: null });
+  if (isActive(sessionKeeper.store.getState().session)) openInvite(link.token);
+}
+
+function followSignIn({ server, token }: IncomingLink): void {
   advance(async () => {
     const newcomer = await redeem(server, { token });
     const current = displacedBy(newcomer);

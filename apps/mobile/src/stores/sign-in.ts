@@ -2,8 +2,9 @@ import type { EmailVerifyInput, TokenPair } from '@live-chat/protocol';
 import { identify, revokeTokens, verifyEmail } from '../api/auth';
 import { sessionKeeper } from '../api/http';
 import { identityOf, isActive, type ActiveSession } from '../api/session';
-import { openSites } from '../navigation/actions';
+import { openInvite, openSites } from '../navigation/actions';
 import { chooseServer } from './chosen-server';
+import { waitingInviteFor } from './waiting-invite';
 
 /** Someone whom a server has recognised, and who is not yet the app's user. */
 export interface Newcomer {
@@ -31,10 +32,12 @@ export function displacedBy({ session }: Newcomer): ActiveSession | null {
 }
 
 export async function signIn(newcomer: Newcomer): Promise<void> {
+  const inviteToken = await waitingInviteFor(newcomer.session.server);
   if (displacedBy(newcomer)) await signOut();
   await replaceSession(newcomer.session);
   chooseServer(newcomer.session.server);
-  if (!newcomer.hasSites) openSites();
+  if (inviteToken !== null) openInvite(inviteToken);
+  else if (!newcomer.hasSites) openSites();
 }
 
 /** Each tab wipes the user's data when it sees the session go. */

@@ -46,6 +46,10 @@ export const planStrings = defineStrings({
       monthly: '%{price} a month',
       yearly: '%{price} a year',
     },
+    period: {
+      monthly: 'For one month',
+      yearly: 'For one year',
+    },
     test: 'Test purchase',
     testDetail: 'These are test purchases: no money is taken, and nothing renews.',
     smaller: 'On this smaller plan, extra sites become read-only and members are suspended.',
@@ -107,6 +111,10 @@ export const planStrings = defineStrings({
     price: {
       monthly: '%{price} par mois',
       yearly: '%{price} par an',
+    },
+    period: {
+      monthly: 'Pour un mois',
+      yearly: 'Pour un an',
     },
     test: 'Achat de test',
     testDetail: 'Ce sont des achats de test : rien n’est débité ni renouvelé.',
@@ -171,6 +179,10 @@ export const planStrings = defineStrings({
       monthly: '%{price} al mes',
       yearly: '%{price} al año',
     },
+    period: {
+      monthly: 'Durante un mes',
+      yearly: 'Durante un año',
+    },
     test: 'Compra de prueba',
     testDetail: 'Son compras de prueba: no se cobra ni se renueva nada.',
     smaller:
@@ -233,6 +245,10 @@ export const planStrings = defineStrings({
     price: {
       monthly: '%{price} pro Monat',
       yearly: '%{price} pro Jahr',
+    },
+    period: {
+      monthly: 'Für einen Monat',
+      yearly: 'Für ein Jahr',
     },
     test: 'Testkauf',
     testDetail: 'Das sind Testkäufe: Nichts wird abgebucht oder verlängert.',
@@ -297,6 +313,10 @@ export const planStrings = defineStrings({
       monthly: '%{price} al mese',
       yearly: '%{price} all’anno',
     },
+    period: {
+      monthly: 'Per un mese',
+      yearly: 'Per un anno',
+    },
     test: 'Acquisto di prova',
     testDetail: 'Sono acquisti di prova: nessun addebito e nessun rinnovo.',
     smaller:
@@ -359,6 +379,10 @@ export const planStrings = defineStrings({
     price: {
       monthly: '%{price} por mês',
       yearly: '%{price} por ano',
+    },
+    period: {
+      monthly: 'Por um mês',
+      yearly: 'Por um ano',
     },
     test: 'Compra de teste',
     testDetail: 'São compras de teste: nada é cobrado nem renovado.',
