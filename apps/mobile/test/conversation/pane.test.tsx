@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { ConversationPane } from '../../src/screens/conversation/ConversationPane';
 import { PersonMessage } from '../../src/screens/conversation/messages/PersonMessage';
-import { aConversation, aMessage, ME } from '../support/records';
+import { aConversation, aMessage, aSite, ME } from '../support/records';
 import { renderSignedIn } from '../support/render';
 
 jest.mock('@react-navigation/native', () => ({
@@ -25,7 +25,12 @@ const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 function open(messages: Message[], fields: Partial<Conversation> = {}, online = true) {
   const conversations = [aConversation({ revision: messages.length, ...fields })];
-  return renderSignedIn(pane(), { conversations, messages, online });
+  return renderSignedIn(pane(), {
+    conversations,
+    messages,
+    online,
+    sites: [aSite({ agentStanding: 'ready' })],
+  });
 }
 
 async function send(text: string) {
@@ -161,6 +166,24 @@ test('the strip counts the wait, and shows who won a take-over', async () => {
   press('Return to agent');
   expect(await screen.findByText(/used all of this month’s replies/)).toBeTruthy();
 });
+
+test.each([
+  ['human', { agentStanding: 'agent_off' }],
+  ['human', { agentStanding: 'agent_not_in_plan' }],
+  ['human', { agentStanding: 'agent_quota_spent' }],
+  ['human', { agentStanding: 'ready', readOnly: true }],
+  ['needs_human', { readOnly: true }],
+])(
+  'in %s on a site with %j, the strip offers nothing that would be refused',
+  async (state, site) => {
+    await renderSignedIn(pane(), {
+      conversations: [aConversation({ state })],
+      sites: [aSite(site)],
+    });
+    expect(screen.getByText('Lucía M.')).toBeTruthy();
+    expect(screen.queryByRole('button', { name: /Return to agent|Take over/ })).toBeNull();
+  },
+);
 
 test('offline with nothing cached, it says so and still queues a reply', async () => {
   await open([aMessage(1)], {}, false);

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 import { HeaderBar } from '../../../components/HeaderBar';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
 import { makeStyles } from '../../../theme';
 import { visitorLabel } from '../../inbox/visitor-label';
 import { useConversation } from '../useConversation';
 import { useIsOffline } from '../useIsOffline';
+import { useConversationSite } from './useConversationSite';
 import { VisitorSheet } from './VisitorSheet';
 
 interface Props {
@@ -25,17 +24,13 @@ export function ConversationHeader({ conversationId, onBack }: Props): ReactElem
   const styles = useStyles();
   const isOffline = useIsOffline();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const about = useConversation(conversationId, ({ visitor, siteId }) => ({
-    siteId,
+  const about = useConversation(conversationId, ({ visitor }) => ({
     name: visitorLabel(visitor, t),
     email: visitor.email,
     page: pathOf(visitor.currentPageUrl),
     isPresent: visitor.online && !isOffline,
   }));
-  const siteName = useStore(
-    useTeamClient().sites.store,
-    ({ items }) => items.find(({ id }) => id === about?.siteId)?.name,
-  );
+  const siteName = useConversationSite(conversationId)?.name;
 
   return (
     <HeaderBar>
@@ -72,11 +67,7 @@ export function ConversationHeader({ conversationId, onBack }: Props): ReactElem
             onPress={() => setSheetOpen(true)}
           />
           {isSheetOpen && (
-            <VisitorSheet
-              conversationId={conversationId}
-              siteName={siteName}
-              onClose={() => setSheetOpen(false)}
-            />
+            <VisitorSheet conversationId={conversationId} onClose={() => setSheetOpen(false)} />
           )}
         </>
       )}

@@ -1,17 +1,17 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
-import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
 import { makeStyles } from '../../../theme';
 import { useConversation } from '../useConversation';
 import { useIsOffline } from '../useIsOffline';
 import { describeState } from './describe-state';
+import { offeredAction } from './offered-action';
+import { useConversationSite } from './useConversationSite';
 import { useStateAction } from './useStateAction';
 
 export function StateStrip({ conversationId }: { conversationId: string }): ReactElement | null {
@@ -20,23 +20,19 @@ export function StateStrip({ conversationId }: { conversationId: string }): Reac
   const now = useNow();
   const userId = useSignedInUser().id;
   const isOffline = useIsOffline();
-  const sites = useStore(useTeamClient().sites.store, ({ items }) => items);
+  const site = useConversationSite(conversationId);
+  const isAgentEnabled = site?.agentStanding === 'ready';
   const { mutate, reset, isPending, error } = useStateAction(conversationId);
-  const strip = useConversation(conversationId, (conversation) => {
-    const isAgentEnabled = sites.some(
-      (site) => site.id === conversation.siteId && site.agentEnabled,
-    );
-    return {
-      state: conversation.state,
-      sentence: describeState(conversation, { userId, isAgentEnabled, now, t }),
-    };
-  });
+  const strip = useConversation(conversationId, (conversation) => ({
+    state: conversation.state,
+    sentence: describeState(conversation, { userId, isAgentEnabled, now, t }),
+  }));
 
   // A refusal speaks of the state that it was given in.
   useEffect(reset, [reset, strip?.state, isOffline]);
 
   if (!strip) return null;
-  const isWithPeople = strip.state === 'human';
+  const action = offeredAction(strip.state, site);
   return (
     <View style={styles.strip}>
       <View style={styles.row}>
@@ -44,22 +40,26 @@ export function StateStrip({ conversationId }: { conversationId: string }): Reac
           <Text variant="label" weight="regular" tone="secondary">
             {strip.sentence}
           </Text>
-          {isOffline && (
+          {isOffline && action && (
             <Text variant="caption" tone="faint">
               {t('conversation.needsConnection')}
             </Text>
           )}
         </View>
-        <View style={styles.action}>
-          <Button
-            compact
-            variant={strip.state === 'needs_human' ? 'primary' : 'outline'}
-            label={t(isWithPeople ? 'conversation.returnToAgent' : 'conversation.takeOver')}
-            disabled={isOffline}
-            busy={isPending}
-            onPress={() => mutate(isWithPeople ? 'return-to-agent' : 'take-over')}
-          />
-        </View>
+        {action && (
+          <View style={styles.action}>
+            <Button
+              compact
+              variant={strip.state === 'needs_human' ? 'primary' : 'outline'}
+              label={t(
+                action === 'take-over' ? 'conversation.takeOver' : 'conversation.returnToAgent',
+              )}
+              disabled={isOffline}
+              busy={isPending}
+              onPress={() => mutate(action)}
+            />
+          </View>
+        )}
       </View>
       {error && (
         <View style={styles.refusal}>
@@ -70,7 +70,7 @@ export function StateStrip({ conversationId }: { conversationId: string }): Reac
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, size, space }) => ({
   strip: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
@@ -78,7 +78,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.panel,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
   action: { maxWidth: '55%' },
   refusal: { paddingBottom: space.xs },

@@ -12,15 +12,15 @@ import { visitorLabel } from '../../inbox/visitor-label';
 import { useConversation } from '../useConversation';
 import { useIsOffline } from '../useIsOffline';
 import { WebLink } from '../WebLink';
+import { useConversationSite } from './useConversationSite';
 import { useStateAction } from './useStateAction';
 
 interface Props {
   conversationId: string;
-  siteName: string | undefined;
   onClose: () => void;
 }
 
-export function VisitorSheet({ conversationId, siteName, onClose }: Props): ReactElement | null {
+export function VisitorSheet({ conversationId, onClose }: Props): ReactElement | null {
   const t = useStrings();
   const locale = useLocale();
   const dateLocale = useDateLocale();
@@ -28,6 +28,7 @@ export function VisitorSheet({ conversationId, siteName, onClose }: Props): Reac
   const isOffline = useIsOffline();
   const action = useStateAction(conversationId);
   const conversation = useConversation(conversationId, (whole) => whole);
+  const site = useConversationSite(conversationId);
   if (!conversation) return null;
 
   const { visitor } = conversation;
@@ -40,7 +41,7 @@ export function VisitorSheet({ conversationId, siteName, onClose }: Props): Reac
       <Detail label={t('conversation.visitor.page')}>
         <WebLink url={visitor.currentPageUrl}>{visitor.currentPageUrl}</WebLink>
       </Detail>
-      {siteName !== undefined && <Detail label={t('conversation.visitor.site')}>{siteName}</Detail>}
+      {site && <Detail label={t('conversation.visitor.site')}>{site.name}</Detail>}
       <Detail label={t('conversation.visitor.language')}>
         {languageName(visitor.language, locale)}
       </Detail>
@@ -49,7 +50,7 @@ export function VisitorSheet({ conversationId, siteName, onClose }: Props): Reac
           ? t('conversation.visitor.online')
           : formatDistanceStrict(lastSeenAt, now, { addSuffix: true, locale: dateLocale })}
       </Detail>
-      {conversation.state !== 'closed' && (
+      {conversation.state !== 'closed' && !site?.readOnly && (
         <>
           <Button
             variant="outline"
