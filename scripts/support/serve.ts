@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { BUILT_SERVER, fromRoot } from './paths';
+import { setUpTranslation } from './translator';
 
 /** Adds the settings in `.env` to the environment, which wins where both have a value. */
 export function loadSettings(): void {
@@ -12,4 +13,5 @@ export function loadSettings(): void {
 export async function serve(): Promise<void> {
   process.setSourceMapsEnabled(true);
   await import(pathToFileURL(BUILT_SERVER).href);
+  if (!process.exitCode) void setUpTranslation();
 }

@@ -1,3 +1,39 @@
+import type { MessageQuery } from '@live-chat/protocol';
+import type { FastifyRequest } from 'fastify';
+import { afterCommit } from '../db/transaction';
 import type { Feature } from '../feature';
+import { visitorOf } from '../http/guard';
+import { Translator } from './translator';
 
-export const startTranslation: Feature = () => undefined;
+type Reading = FastifyRequest<{ Params: { id: string }; Querystring: MessageQuery }>;
+
+/** The conversation whose messages a call has listed, if it is such a call. */
+function conversationRead(request: Reading): string | undefined {
+  if (request.method !== 'GET') return undefined;
+  const { url } = request.routeOptions;
+  if (url === '/conversations/:id/messages') return request.params.id;
+  return url === '/visitor/messages' ? visitorOf(request).visitorId : undefined;
+}
+
+export const startTranslation: Feature = (app, context, writer) => {
+  const translator = new Translator(context, writer);
+
+  writer.addFollowUp((tx, { added, visitor }) => {
+    const audience = { siteId: visitor.siteId, language: visitor.details.language };
+    for (const message of added) {
+      if (message.text === '') continue;
+      // After the acknowledgements have gone out.
+      afterCommit(tx, () => setImmediate(() => translator.written(message, audience)));
+    }
+    return Promise.resolve();
+  });
+
+  app.addHook('onResponse', (request, reply, done) => {
+    const reading = request as Reading;
+    const conversationId = reply.statusCode === 200 && conversationRead(reading);
+    if (conversationId) translator.read(conversationId, reading.query.before);
+    done();
+  });
+
+  app.addHook('onClose', () => translator.stop());
+};
