@@ -63,7 +63,7 @@ test.describe('with the agent on', () => {
     await chat.send('A human, please');
 
     await expect(
-      chat.message('If you leave, we can reach you at lucia@example.com.'),
+      chat.message('If you leave, we will email our reply to lucia@example.com.'),
     ).toBeVisible();
     await expect.poll(() => team.visitorTexts()).toHaveLength(3);
     await expect(chat.message('A person will answer you here.')).toHaveCount(1);

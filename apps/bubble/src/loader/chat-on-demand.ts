@@ -55,5 +55,6 @@ export function loadChatOnDemand(embed: Embed, config: BubbleConfig, stage: Stag
   stage.launcher.addEventListener('click', () => void open());
   stage.launcher.addEventListener('blur', () => failureNote?.remove());
   addEventListener('storage', resume);
-  resume();
+  if (embed.resumeToken) void open();
+  else resume();
 }

@@ -2,6 +2,7 @@ import type { ErrorBody } from '@live-chat/protocol';
 import type { BubbleConfig } from '@live-chat/protocol/bubble-theme';
 import type { Embed } from '../shared/embed';
 import { loadChatOnDemand } from './chat-on-demand';
+import { takeResumeToken } from './resume-link';
 import { drawStage } from './stage';
 
 const STARTED = Symbol.for('live-chat.bubble');
@@ -15,6 +16,7 @@ function readEmbed(): Embed {
     serverUrl: new URL('.', script.src).href,
     publicKey: script.dataset.site,
     trialToken: script.dataset.trial,
+    resumeToken: takeResumeToken(),
   };
 }
 

@@ -1,11 +1,13 @@
 import type { BubbleConfig } from '@live-chat/protocol/bubble-theme';
 
-/** What the script line on the shop's page says. */
+/** What the shop's page says, in its script line and its address. */
 export interface Embed {
   /** Ends with a slash. */
   serverUrl: string;
   publicKey: string;
   trialToken: string | undefined;
+  /** From the link in an emailed reply. */
+  resumeToken: string | undefined;
 }
 
 /** What the loader has drawn, for the chat to build on. */

@@ -1,4 +1,5 @@
 import { createHmac, subtle } from 'node:crypto';
+import type { Locale } from '@live-chat/protocol';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { isoAfter, SECOND_MS, type Clock } from '../time';
 
@@ -9,6 +10,8 @@ interface ClaimsByKind {
   visitor: { visitorId: string; siteId: string };
   trial: { siteId: string };
   download: { key: string };
+  resume: { visitorId: string; addressHash: string };
+  unsubscribe: { siteId: string; addressHash: string; locale: Locale };
 }
 type TokenKind = keyof ClaimsByKind;
 

@@ -21,6 +21,11 @@ export const newVisitorSchema = z.object({
 });
 export type NewVisitor = z.input<typeof newVisitorSchema>;
 
+/** `token` is from the link in an emailed reply. */
+export const resumeSchema = newVisitorSchema
+  .pick({ publicKey: true })
+  .extend({ token: z.string().max(1000) });
+
 export const visitorChangesSchema = z
   .object({ name: nameSchema.nullable(), email: emailSchema.nullable(), pageUrl: webAddressSchema })
   .partial();

@@ -4,6 +4,7 @@ import type { VNode } from 'preact';
 import { useEffect, useLayoutEffect } from 'preact/hooks';
 import { useConnection } from '../hooks/useConnection';
 import { useMarkSeen } from '../hooks/useMarkSeen';
+import { useReadableMessages } from '../hooks/useReadableMessages';
 import { useScrollAnchor } from '../hooks/useScrollAnchor';
 import { useStore } from '../hooks/useStore';
 import { useUnreadCount } from '../hooks/useUnreadCount';
@@ -20,11 +21,13 @@ interface Props {
 }
 
 export function Thread({ config, onIntroduce, onQuickReply }: Props): VNode {
-  const { thread, outbox, typing, link } = useConnection().client;
+  const { client, session } = useConnection();
+  const { thread, outbox, typing, link } = client;
   const { messages, hasOlder } = useStore(thread.store);
+  const readable = useReadableMessages();
   const { entries, uploadProgress } = useStore(outbox.store);
   const { online } = useStore(link.store);
-  const isTyping = OWN_CONVERSATION in useStore(typing.store);
+  const isTyping = OWN_CONVERSATION in useStore(typing.store) || readable !== messages;
   const unread = useUnreadCount();
   const { scroller, isAtEnd, isNearStart, lastSeqInView, jumpToEnd } = useScrollAnchor();
   const newestQueued = entries.at(-1)?.clientId;
@@ -62,8 +65,9 @@ export function Thread({ config, onIntroduce, onQuickReply }: Props): VNode {
           ) : (
             <Welcome text={config.welcomeMessage} onIntroduce={onIntroduce} />
           )}
+          {session.isLinkExpired && <p class="day muted">{t.linkExpired}</p>}
           <StoredRows
-            messages={messages}
+            messages={readable}
             teamName={config.siteName}
             onQuickReply={newestQueued ? undefined : onQuickReply}
           />

@@ -10,6 +10,7 @@ import { openStorage } from './storage';
 export interface Connection {
   client: VisitorClient;
   files: Files;
+  session: Pick<Session, 'isLinkExpired'>;
 }
 
 function visitorApi(session: Session): VisitorApi {
@@ -55,7 +56,7 @@ export function connect(embed: Embed, onReady: (connection: Connection) => void)
     const next = new VisitorClient({ ...host, renewToken: startAfresh });
     noteWriting(next, storage, hasWrittenKey);
     next.reportPage(pageAddress());
-    void next.start().then(() => onReady({ client: next, files }));
+    void next.start().then(() => onReady({ client: next, files, session }));
     return next;
   }
 

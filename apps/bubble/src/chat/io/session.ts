@@ -1,4 +1,4 @@
-import { primaryLanguage, type NewVisitor } from '@live-chat/protocol';
+import { isRefusal, primaryLanguage, type NewVisitor } from '@live-chat/protocol';
 import type { KeyValueStore } from '@live-chat/sync';
 import { get, update } from 'idb-keyval';
 import { storagePrefix, type Embed } from '../../shared/embed';
@@ -16,7 +16,11 @@ interface Claim {
 
 /** The visitor's token: one for all the tabs of a shop, made when it is first needed. */
 export class Session {
+  /** Known by the time there is a token. */
+  isLinkExpired = false;
+
   readonly #key: string;
+  #resumeToken: string | undefined;
   #token: Promise<string> | undefined;
   #refused: string | undefined;
 
@@ -25,6 +29,7 @@ export class Session {
     private readonly storage: KeyValueStore,
   ) {
     this.#key = `${storagePrefix(embed.publicKey)}token`;
+    this.#resumeToken = embed.resumeToken;
   }
 
   token(): Promise<string> {
@@ -45,20 +50,40 @@ export class Session {
   }
 
   async #obtain(): Promise<string> {
-    const stored = await this.storage.getItem(this.#key);
-    if (stored && stored !== this.#refused) return stored;
-
-    const { serverUrl, publicKey, trialToken } = this.embed;
-    const language = primaryLanguage(navigator.language);
-    const body: NewVisitor = { publicKey, trialToken, language, pageUrl: pageAddress() };
-    const { visitorToken } = await callServer<{ visitorToken: string }>(
-      `${serverUrl}visitor/sessions`,
-      { method: 'POST', body },
-    );
-    const token = await this.#agreeWithOtherTabs(visitorToken);
+    const token = (await this.#resume()) ?? (await this.#stored()) ?? (await this.#create());
     // With storage full, the token still serves this page.
     await Promise.allSettled([this.storage.setItem(this.#key, token)]);
     return token;
+  }
+
+  /** An emailed link's conversation takes the place of any that this browser had. */
+  async #resume(): Promise<string | undefined> {
+    if (!this.#resumeToken) return undefined;
+    const body = { publicKey: this.embed.publicKey, token: this.#resumeToken };
+    const token = await this.#ask('visitor/resume', body).catch((error: unknown) => {
+      if (!isRefusal(error)) throw error;
+      return undefined;
+    });
+    this.#resumeToken = undefined;
+    this.isLinkExpired = !token;
+    return token;
+  }
+
+  async #stored(): Promise<string | null> {
+    const stored = await this.storage.getItem(this.#key);
+    return stored && stored !== this.#refused ? stored : null;
+  }
+
+  async #create(): Promise<string> {
+    const { publicKey, trialToken } = this.embed;
+    const language = primaryLanguage(navigator.language);
+    const body: NewVisitor = { publicKey, trialToken, language, pageUrl: pageAddress() };
+    return this.#agreeWithOtherTabs(await this.#ask('visitor/sessions', body));
+  }
+
+  async #ask(path: string, body: object): Promise<string> {
+    const url = this.embed.serverUrl + path;
+    return (await callServer<{ visitorToken: string }>(url, { method: 'POST', body })).visitorToken;
   }
 
   /**
