@@ -1,5 +1,5 @@
 import { parseServerAddress } from '../../src/config/server-address';
-import { parseSignInLink } from '../../src/config/sign-in-link';
+import { parseIncomingLink } from '../../src/config/incoming-link';
 
 test.each([
   [' Chat.Shop.com ', 'https://chat.shop.com'],
@@ -15,13 +15,14 @@ test.each([
 });
 
 const query = 'token=abc&server=https%3A%2F%2Fchat.shop.com';
-const link = { token: 'abc', server: 'https://chat.shop.com' };
+const link = { kind: 'sign-in', token: 'abc', server: 'https://chat.shop.com' };
 
 test.each([
   [`livechat://sign-in?${query}`, link],
   [`exp://192.168.1.20:8081/--/sign-in?${query}`, link],
+  [`livechat://invite?${query}`, { ...link, kind: 'invite' }],
   ['livechat://sign-in?token=abc', null],
   ['livechat://inbox', null],
 ])('the link %s is read as %j', (url, expected) => {
-  expect(parseSignInLink(url)).toEqual(expected);
+  expect(parseIncomingLink(url)).toEqual(expected);
 });
