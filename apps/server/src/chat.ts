@@ -1,5 +1,6 @@
-import { handoverAgent, type Agent } from './agent/agent';
+import type { Agent } from './agent/agent';
 import { AGENT_TIMING, AgentRunner, type AgentTiming } from './agent/agent-runner';
+import { startAgent } from './agent/start-agent';
 import { followAgentSwitch } from './agent/switch-off';
 import type { Context } from './context';
 import { conversationRoutes } from './conversations/routes';
@@ -10,6 +11,7 @@ import { followAccess } from './realtime/follow-access';
 import { openNamespaces } from './realtime/namespaces';
 import { serveTeam } from './realtime/team-sockets';
 import { serveVisitors } from './realtime/visitor-sockets';
+import { serveVisitorApi } from './visitor-api/serve';
 import { Presence } from './visitors/presence';
 import { visitorRoutes } from './visitors/routes';
 
@@ -22,9 +24,9 @@ export interface ChatOptions {
 export async function startChat(
   app: App,
   context: Context,
-  { agent = handoverAgent, agentTiming }: ChatOptions,
+  { agent = startAgent(app, context), agentTiming }: ChatOptions,
 ): Promise<ConversationWriter> {
-  const namespaces = openNamespaces(app);
+  const namespaces = openNamespaces(app, context);
   const writer = new ConversationWriter(context, (draft) => announceCommit(namespaces, draft));
   const presence = new Presence(context, writer);
   const runner = new AgentRunner(context, {
@@ -46,6 +48,7 @@ export async function startChat(
   visitorRoutes(app, context, writer);
   serveTeam(context, namespaces, writer);
   serveVisitors(context, namespaces, writer, presence);
+  serveVisitorApi(app, context, { namespaces, writer, presence });
   followAccess(context, namespaces);
   followAgentSwitch(context, writer);
 

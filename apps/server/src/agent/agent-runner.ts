@@ -10,7 +10,8 @@ import type { Tx } from '../db/database';
 import { afterCommit } from '../db/transaction';
 import type { Enqueue } from '../jobs/job-queue';
 import { SECOND_MS } from '../time';
-import type { Agent } from './agent';
+import { BEYOND_AGENT, type Agent } from './agent';
+import { hasHadTheirShare } from './fair-share';
 import { askAgent, questionIn } from './ask-agent';
 import { agentOutcome, isOpen, type Outcome, type Turn } from './store-answer';
 
@@ -103,6 +104,7 @@ export class AgentRunner {
     conversation: Conversation,
     run: AbortController,
   ): Promise<Outcome> {
+    if (await hasHadTheirShare(this.context, conversation.visitorId)) return BEYOND_AGENT;
     const question = await questionIn(this.context.db, conversation);
     // It ends by being aborted. If it fails sooner, typing expires and the answer still comes.
     this.typeWhileWanted(turn, conversation, run).catch(() => undefined);

@@ -2,6 +2,7 @@ import type { Card, Message } from '@live-chat/protocol';
 
 export interface AgentQuestion {
   siteId: string;
+  domains: string[];
   /** The owner's written instructions. */
   instructions: string;
   /** The visitor's language, such as "pt". */
@@ -24,7 +25,4 @@ export interface Agent {
   answer(question: AgentQuestion, signal: AbortSignal): Promise<AgentAnswer>;
 }
 
-/** Knows nothing about the shop, so it leaves every question to a person. */
-export const handoverAgent: Agent = {
-  answer: () => Promise.resolve({ type: 'hand_over', reason: 'beyond_agent' }),
-};
+export const BEYOND_AGENT: AgentAnswer = { type: 'hand_over', reason: 'beyond_agent' };

@@ -4,7 +4,7 @@ import { messageSchema, textSchema } from '@live-chat/protocol/schemas';
 import { z } from 'zod';
 import { messagePage } from '../conversations/reads';
 import type { Db } from '../db/database';
-import type { Agent, AgentAnswer, AgentQuestion } from './agent';
+import { BEYOND_AGENT, type Agent, type AgentAnswer, type AgentQuestion } from './agent';
 
 const RECENT_ENTRIES = 40;
 
@@ -17,7 +17,7 @@ export async function questionIn(db: Db, conversation: Conversation): Promise<Ag
   const { siteId, lastSeq, visitor } = conversation;
   const site = await db
     .selectFrom('sites')
-    .select('agentInstructions')
+    .select(['agentInstructions', 'domains'])
     .where('id', '=', siteId)
     .executeTakeFirstOrThrow();
   const { items } = await messagePage(db, conversation, {
@@ -28,6 +28,7 @@ export async function questionIn(db: Db, conversation: Conversation): Promise<Ag
   const burstStart = items.findLastIndex(({ sender }) => sender !== 'visitor') + 1;
   return {
     siteId,
+    domains: JSON.parse(site.domains) as string[],
     instructions: site.agentInstructions,
     language: visitor.language,
     history: items.slice(0, burstStart).filter(({ sender }) => sender !== 'system'),
@@ -42,6 +43,8 @@ export async function askAgent(
   signal: AbortSignal,
 ): Promise<AgentAnswer> {
   signal.throwIfAborted();
+  // No engine can see a photo or a file.
+  if (question.burst.some(({ attachments }) => attachments.length > 0)) return BEYOND_AGENT;
   const abandoned = once(signal, 'abort').then(() => null);
   const answer = await Promise.race([agent.answer(question, signal), abandoned]);
   if (!answer) throw new Error('The agent did not answer in time');

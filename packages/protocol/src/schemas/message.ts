@@ -25,6 +25,8 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 
 const productCardSchema = z.object({
   type: z.literal('product'),
+  /** The product's id in the site's catalog. */
+  productId: z.string().optional(),
   title: z.string(),
   /** A decimal such as "49.00". */
   price: z.string(),

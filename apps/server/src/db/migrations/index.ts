@@ -7,6 +7,7 @@ import { emailedReplies } from './006-emailed-replies';
 import { developer } from './007-developer';
 import { platforms } from './008-platforms';
 import { operations } from './009-operations';
+import { agent } from './010-agent';
 import type { Migration } from './migration';
 
 /** Run in the order of their names. A released migration is never edited: add the next one. */
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-developer': developer,
   '008-platforms': platforms,
   '009-operations': operations,
+  '010-agent': agent,
 };

@@ -4,6 +4,8 @@ export interface VisitorRow extends Omit<Visitor, 'online'> {
   siteId: string;
   /** The nodes that hold a socket of this visitor, with spaces between. Null when offline. */
   nodeIds: string | null;
+  /** Shared by a site's visitors from one address. See identity/network.ts. */
+  network?: string | null;
 }
 
 /** A visitor has at most one conversation, which shares their id. */

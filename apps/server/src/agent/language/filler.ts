@@ -1,0 +1,66 @@
+import { LOCALES, type Locale } from '@live-chat/protocol';
+import { countPhrasesOf } from './phrases';
+
+/**
+ * The words of a shopper's question that say nothing about what is wanted. Negations are left out
+ * on purpose: the agent cannot weigh them, so they lead to a handover.
+ */
+const FILLER_WORDS: Record<Locale, string> = {
+  en: `a about accept after again also am an and any anything anywhere are as at available be browse
+    buy by called can carry check choose collection come comes could currently day details did do does else
+    find for from get give go going good got great guys had has have having here how hows i id if im in info
+    information interested into is it item items its just kind kinds know let like list ll look looking love lovely
+    m many maybe me might more much need needed new nice now of offer on one ones only options or order other
+    pair pairs perhaps piece please pls policy possible product products purchase quick question r range really
+    recommend right s search searching see seeking selection sell selling shop should show so some something
+    sort still store suggest take takes tell that thats the them then there theres these they think this
+    those three to today two type types u ur us ve want wanted wanting was we well were what whats when where
+    which will wish with wonder wondering would ya you your yours d re`,
+  fr: `a acheter ai aimerais alors article articles as au aussi autre aux avec avez avoir besoin c ca ce cela
+    celle celui ces cet cette cherche cherchons chose comme commander comment d dans de des du elle elles en
+    encore est et faut il ils j je l la le les m me moi montrer montrez nous on ont ou paire par peut
+    peux plait pour pourriez pouvez produit produits proposez puis qu que quel quelle quelles quelque quels
+    quoi recherche s serait sont souhaite sur svp t te toujours tu un une vendez veux voir vos votre
+    voudrais vous y politique faites`,
+  es: `a al algo algun alguna algunas algunos articulo articulos aun busco buscando como comprar con cual
+    cuales de del donde el en es esa ese eso esta estan estas este esto estos estoy favor gustaria hay
+    interesa la las le lo los me muestrame necesito o otro par para podria por producto productos puede puedo
+    que queria quiero quisiera se si son su sus teneis tiene tienen tienes todavia tu un una unas unos
+    usted ustedes ver venden vendeis vendes vuestra vuestro y politica hacen`,
+  de: `aber als am an artikel auch auf aus bei bestellen bitte brauche das dem den denn der des die diese
+    diesen dieser dieses du ein eine einem einen einer eines er es etwas euch euer eure fuhren fuhrt fur gerne gern
+    gibt gibts haben habt hast hat hatte ich ihnen ihr ihre im in ist kann kaufen konnen konnt mal man mir mit
+    mochte nach noch oder paar produkt produkte sehen sie sind suche und verkaufen verkauft vom von wann was
+    welche welchen welcher welches wie wir wo wurde zeig zeigen zu zum zur`,
+  it: `a acquistare al alla anche ancora articoli articolo avete bisogno c cerco cercando che ci come comprare
+    con cosa da dei del della delle di dove e favore gli ha hai ho i il in l la le lo mi mostrami nel o paio
+    per posso potete prodotti prodotto qual qualche qualcosa quale quali quello questa queste questi questo
+    serve si sono sto su un una uno vedere vendete voglio voi vorrei vostra vostro politica fate`,
+  pt: `a ainda algo algum alguma algumas alguns ao artigo artigos as com como comprar da das de do dos e
+    ele ela em essa esse esta estao este estou eu favor gostaria ha isso me mostre na nas no nos o onde os ou par
+    para pode podem por posso preciso procurando procuro produto produtos quais qual que queria quero sao
+    se seu sua tem ter um uma umas uns vende vendem ver voce voces vossa vosso politica fazem`,
+};
+
+const FILLER = new Map(
+  LOCALES.map((locale) => [locale, new Set(FILLER_WORDS[locale].split(/\s+/))]),
+);
+
+export function isFiller(word: string, locale: Locale): boolean {
+  return FILLER.get(locale)?.has(word) ?? false;
+}
+
+/** One short word does not outweigh the visitor's known language: "hat" is also German. */
+const KNOWN_LANGUAGE_LEAD = 1.5;
+const TELLING_LENGTH = 5;
+
+/** The language that explains most of a question. Product names often are in another. */
+export function localeOfQuestion(words: string[], known: Locale): Locale {
+  const score = (locale: Locale): number => {
+    const filler = words.filter((word) => isFiller(word, locale));
+    const telling = filler.filter(({ length }) => length >= TELLING_LENGTH);
+    const lead = locale === known ? KNOWN_LANGUAGE_LEAD : 0;
+    return lead + filler.length + telling.length + 2 * countPhrasesOf(locale, words.join(' '));
+  };
+  return LOCALES.reduce((best, locale) => (score(locale) > score(best) ? locale : best), known);
+}

@@ -1,0 +1,64 @@
+import type { Locale } from '@live-chat/protocol';
+import { isFiller, localeOfQuestion } from './filler';
+import * as phrases from './phrases';
+import { takePriceRange, type PriceRange } from './price-range';
+import { fold, wordsOf } from './words';
+
+/** What a search must match. */
+export interface Query extends PriceRange {
+  /** Folded, and without filler. */
+  words: string[];
+  /** The word that says what kind of thing is wanted. */
+  head?: string;
+  order?: 'cheapest' | 'dearest';
+}
+
+export interface Understanding {
+  locale: Locale;
+  query: Query;
+  greets: boolean;
+  thanks: boolean;
+  browses: boolean;
+  asksPrice: boolean;
+  asksStock: boolean;
+  isAboutOwnOrder: boolean;
+  pointsBack: boolean;
+}
+
+/** Reads a visitor's text, who is known to write in `known` unless the text shows otherwise. */
+export function understand(text: string, known: Locale): Understanding {
+  const locale = localeOfQuestion(wordsOf(text), known);
+  const { range, rest } = takePriceRange(fold(text).replace(/\s+/g, ' '));
+  let unread = wordsOf(rest).join(' ');
+  const take = (pattern: RegExp, replacement = ''): boolean => {
+    const before = unread;
+    unread = unread.replace(pattern, replacement);
+    return unread !== before;
+  };
+
+  take(/\byour hours\b/, 'opening');
+  take(phrases.RECIPIENT);
+  take(phrases.FOR_MY, '$1');
+  const order = take(phrases.CHEAPEST) ? 'cheapest' : take(phrases.DEAREST) ? 'dearest' : undefined;
+  const intents = {
+    greets: take(phrases.GREETING),
+    thanks: [take(phrases.THANKS), take(phrases.OKAY)].includes(true),
+    browses: take(phrases.BROWSE),
+    asksStock: take(phrases.STOCK),
+    asksPrice: take(phrases.PRICE),
+    isAboutOwnOrder: phrases.OWNED.test(unread),
+    pointsBack: phrases.POINTS_BACK.test(unread.trim()),
+  };
+  const words = wordsOf(unread).filter((word) => !isFiller(word, locale) && !isLink(word));
+  const head = words.at(locale === 'en' || locale === 'de' ? -1 : 0);
+  return { locale, query: { words, head, order, ...range }, ...intents };
+}
+
+/** English titles keep these in any language's question: "der Hoodie with Logo". */
+function isLink(word: string): boolean {
+  return ['with', 'for', 'and', 'the', 'of'].includes(word);
+}
+
+export function limitsPrice({ min, max, order }: Query): boolean {
+  return min !== undefined || max !== undefined || order !== undefined;
+}

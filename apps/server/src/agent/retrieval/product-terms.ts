@@ -1,0 +1,44 @@
+import type { Product } from '@live-chat/protocol';
+import { SERVES, SUITS } from '../language/phrases';
+import { fold, stemOf, stemsOf, wordsOf } from '../language/words';
+
+export type Listing = Pick<
+  Product,
+  'id' | 'title' | 'keywords' | 'description' | 'price' | 'inStock' | 'pageUrl'
+>;
+
+/** What a product's title says about what it is. */
+export interface Title {
+  /** The stems up to any "for". */
+  name: string[];
+  /** The stems after it. */
+  suits: string[];
+  /** In "Phone Case", the stems of both words. */
+  serves?: { thing: string; kind: string };
+}
+
+const LINKS = new Set(['the', 'with', 'and', 'of', 'a', 'de', 'en', 'avec', 'con', 'mit', 'com']);
+
+export function readTitle(title: string): Title {
+  const words = wordsOf(title).filter((word) => !LINKS.has(word));
+  const suitsFrom = words.findIndex((word, place) => place > 0 && SUITS.test(word));
+  const nameWords = suitsFrom < 0 ? words : words.slice(0, suitsFrom);
+  const name = nameWords.map(stemOf);
+  const kindAt = nameWords.findLastIndex((word) => SERVES.test(word));
+  const [thing, kind] = [name[kindAt - 1], name[kindAt]];
+  return {
+    name,
+    suits: words.slice(nameWords.length + 1).map(stemOf),
+    serves: thing !== undefined && kind !== undefined ? { thing, kind } : undefined,
+  };
+}
+
+/** "T-Shirt" is also typed as one word. */
+export function compoundsOf(text: string): string[] {
+  const compounds = fold(text).match(/\b(?:\w+-\w+|[a-z] [a-z]{3,})/g) ?? [];
+  return compounds.map((compound) => stemOf(compound.replace(/[- ]/, '')));
+}
+
+export function firstTerms(text: string, count: number): string[] {
+  return [...new Set(stemsOf(text))].slice(0, count);
+}

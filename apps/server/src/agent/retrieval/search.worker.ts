@@ -1,0 +1,14 @@
+import type { Call, Reply } from './search-process';
+import { SiteIndexes } from './site-indexes';
+
+const indexes = new SiteIndexes();
+
+function replyTo({ id, method, args }: Call): Reply {
+  try {
+    return { id, result: Reflect.apply(indexes[method], indexes, args) };
+  } catch (error) {
+    return { id, error };
+  }
+}
+
+process.on('message', (call: Call) => process.send?.(replyTo(call)));

@@ -1,0 +1,102 @@
+import type { SourcePage } from '../../catalog/source-reader';
+import type { Query } from '../language/understand';
+import { PassageIndex, type Passage } from './passage-index';
+import { NO_PRODUCTS, ProductIndex, type ProductMatches } from './product-index';
+import type { Listing } from './product-terms';
+
+/** The indexed terms of all sites together. A term takes up to about 60 bytes. */
+const TERM_BUDGET = 6_000_000;
+/** What a product or a site takes besides its terms, counted in terms. */
+const ENTRY_OVERHEAD = 15;
+const LETTERS_PER_TERM = 5;
+const LONGEST_QUERY = 12;
+
+interface SiteIndex {
+  /** Null until it is complete. */
+  version: string | null;
+  terms: number;
+  products: ProductIndex;
+  passages: PassageIndex;
+  productPages: Set<string | null>;
+}
+
+export interface Matches {
+  products: ProductMatches;
+  passages: Passage[];
+}
+
+/** Each site's own index. Past the budget, the one that was used longest ago is dropped. */
+export class SiteIndexes {
+  /** In the order of their last use. */
+  private readonly sites = new Map<string, SiteIndex>();
+
+  constructor(private readonly budget = TERM_BUDGET) {}
+
+  /** Whether this version is ready to search. If not, an empty index is waiting to be filled. */
+  open(siteId: string, version: string): boolean {
+    if (this.sites.get(siteId)?.version === version) return true;
+    this.sites.delete(siteId);
+    this.sites.set(siteId, {
+      version: null,
+      terms: ENTRY_OVERHEAD,
+      products: new ProductIndex(),
+      passages: new PassageIndex(),
+      productPages: new Set(),
+    });
+    return false;
+  }
+
+  addProducts(siteId: string, listings: Listing[]): void {
+    const site = this.use(siteId);
+    for (const listing of listings) {
+      // A catalog that would crowd out all others gives up its remaining descriptions.
+      const description = site.terms < this.budget / 2 ? listing.description : '';
+      site.terms += site.products.add({ ...listing, description }) + ENTRY_OVERHEAD;
+      site.productPages.add(listing.pageUrl);
+    }
+    this.keepToBudget();
+  }
+
+  /** Comes after the products, whose own pages are left out: a card says it better. */
+  addPage(siteId: string, page: SourcePage): void {
+    const site = this.use(siteId);
+    if (site.productPages.has(page.url)) return;
+    site.passages.addPage(page);
+    site.terms += page.text.length / LETTERS_PER_TERM;
+    this.keepToBudget();
+  }
+
+  finish(siteId: string, version: string): void {
+    const site = this.use(siteId);
+    site.productPages.clear();
+    site.version = version;
+  }
+
+  search(siteId: string, query: Query, facts: string[]): Matches {
+    const { products, passages } = this.use(siteId);
+    if (query.words.length > LONGEST_QUERY) return { products: NO_PRODUCTS, passages: [] };
+    const factIndex = new PassageIndex();
+    for (const fact of facts) factIndex.addFact(fact);
+    return {
+      products: products.search(query),
+      passages: [...factIndex.search(query.words), ...passages.search(query.words)],
+    };
+  }
+
+  private use(siteId: string): SiteIndex {
+    const site = this.sites.get(siteId);
+    if (!site) throw new Error("The site's index was dropped to make room");
+    this.sites.delete(siteId);
+    this.sites.set(siteId, site);
+    return site;
+  }
+
+  private keepToBudget(): void {
+    let total = [...this.sites.values()].reduce((sum, { terms }) => sum + terms, 0);
+    for (const [siteId, { terms }] of this.sites) {
+      if (total <= this.budget) return;
+      this.sites.delete(siteId);
+      total -= terms;
+    }
+  }
+}
