@@ -10,6 +10,7 @@ interface ClaimsByKind {
   visitor: { visitorId: string; siteId: string };
   trial: { siteId: string };
   download: { key: string };
+  shopify: { shop: string };
   resume: { visitorId: string; addressHash: string };
   unsubscribe: { siteId: string; addressHash: string; locale: Locale };
 }
