@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { create } from 'zustand';
+import { refreshChannelEntries } from '../api/developer';
 import { sessionKeeper } from '../api/http';
 import { refreshProfile } from '../api/profile';
 import { queryClient } from '../api/query-client';
@@ -47,6 +48,7 @@ async function run(session: ActiveSession): Promise<void> {
     newId: randomUUID,
   });
   client.link.on('sites:update', refreshProfile);
+  client.link.on('channel:entry', refreshChannelEntries);
   client.link.store.subscribe(({ online }, before) => {
     if (online && !before.online) refreshProfile();
   });

@@ -1,0 +1,49 @@
+import type {
+  ApiKey,
+  Channel,
+  ChannelEntry,
+  ChannelSettings,
+  CreatedApiKey,
+  NewApiKey,
+  Page,
+} from '@live-chat/protocol';
+import { http } from './http';
+import { queryClient } from './query-client';
+
+async function fetchAll<Item>(path: string): Promise<Item[]> {
+  return (await http.get<Page<Item>>(path)).data.items;
+}
+
+export const fetchApiKeys = (): Promise<ApiKey[]> => fetchAll('/api-keys');
+
+export async function createApiKey(key: NewApiKey): Promise<CreatedApiKey> {
+  return (await http.post<CreatedApiKey>('/api-keys', key)).data;
+}
+
+export async function revokeApiKey(id: string): Promise<void> {
+  await http.delete(`/api-keys/${id}`);
+}
+
+export const fetchChannels = (): Promise<Channel[]> => fetchAll('/channels');
+
+/** With no id, a new one. */
+export async function saveChannel(settings: ChannelSettings, id?: string): Promise<void> {
+  await (id ? http.patch(`/channels/${id}`, settings) : http.post('/channels', settings));
+}
+
+export async function testChannel(id: string): Promise<void> {
+  await http.post(`/channels/${id}/test`, {});
+}
+
+export async function deleteChannel(id: string): Promise<void> {
+  await http.delete(`/channels/${id}`);
+}
+
+export const channelEntriesKey = (channelId: string): string[] => ['channel-entries', channelId];
+
+export const fetchChannelEntries = (channelId: string): Promise<ChannelEntry[]> =>
+  fetchAll(`/channels/${channelId}/entries`);
+
+export function refreshChannelEntries({ channelId }: { channelId: string }): void {
+  void queryClient.invalidateQueries({ queryKey: channelEntriesKey(channelId) });
+}
