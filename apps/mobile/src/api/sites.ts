@@ -1,5 +1,5 @@
 import type { NewSite, SignedLink, Site, SiteChanges } from '@live-chat/protocol';
-import { http } from './http';
+import { http, sessionKeeper } from './http';
 
 export async function createSite(site: NewSite): Promise<Site> {
   return (await http.post<Site>('/sites', site)).data;
@@ -11,4 +11,12 @@ export async function changeSite(siteId: string, changes: SiteChanges): Promise<
 
 export async function createTrialLink(siteId: string): Promise<SignedLink> {
   return (await http.post<SignedLink>(`/sites/${siteId}/trial-link`, {})).data;
+}
+
+export async function deleteSite(siteId: string): Promise<void> {
+  await http.delete(`/sites/${siteId}`);
+}
+
+export function prestashopModuleUrl(): string {
+  return `${sessionKeeper.current().server}/downloads/prestashop.zip`;
 }

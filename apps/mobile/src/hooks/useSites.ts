@@ -1,9 +1,15 @@
-import type { NewSite, Site } from '@live-chat/protocol';
+import type { NewSite, Site, SiteChanges } from '@live-chat/protocol';
 import type { FetchedListState } from '@live-chat/sync';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 import { useStore } from 'zustand';
-import { changeSite, createSite, createTrialLink } from '../api/sites';
+import {
+  changeSite,
+  createSite,
+  createTrialLink,
+  deleteSite,
+  prestashopModuleUrl,
+} from '../api/sites';
 import { useTeamClient } from './useTeamClient';
 
 export function useSites(): FetchedListState<Site> {
@@ -11,9 +17,9 @@ export function useSites(): FetchedListState<Site> {
 }
 
 /** A write that counts as done once the list of sites shows it. */
-function useSiteWrite<Input>(
-  write: (input: Input) => Promise<Site>,
-): UseMutationResult<Site, Error, Input> {
+function useSiteWrite<Input, Result>(
+  write: (input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
   const { sites } = useTeamClient();
   return useMutation({ mutationFn: write, onSuccess: () => sites.refresh() });
 }
@@ -22,8 +28,17 @@ export function useCreateSite(): UseMutationResult<Site, Error, NewSite> {
   return useSiteWrite(createSite);
 }
 
-export function useSaveDomains(siteId: string): UseMutationResult<Site, Error, string[]> {
-  return useSiteWrite((domains: string[]) => changeSite(siteId, { domains }));
+export function useChangeSite(siteId: string): UseMutationResult<Site, Error, SiteChanges> {
+  return useSiteWrite((changes: SiteChanges) => changeSite(siteId, changes));
+}
+
+/** `leave` is called before the list loses the site, and with it the site's screen. */
+export function useDeleteSite(leave: () => void): UseMutationResult<void, Error, string> {
+  return useSiteWrite((siteId: string) => deleteSite(siteId).then(leave));
+}
+
+export function usePrestashopDownload(): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => Linking.openURL(prestashopModuleUrl()) });
 }
 
 /** Opens the sample shop page in the browser. */

@@ -1,12 +1,14 @@
+import type { ChannelAlert } from '@live-chat/protocol';
 import type { ConversationsState } from '@live-chat/sync';
 import { useEffect, useEffectEvent } from 'react';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useSignedInUser } from '../hooks/useSignedInUser';
 import { useTeamClient } from '../hooks/useTeamClient';
 import { useUnreadCount } from '../hooks/useUnreadCount';
-import { useStrings } from '../i18n';
-import { openConversation } from '../navigation/actions';
+import { useStrings, type Translate } from '../i18n';
+import { openAccountPage, openConversation } from '../navigation/actions';
 import { useOpenConversationId } from '../navigation/useOpenConversationId';
+import { readAlertSwitches } from './alert-switches';
 import { LocalPushGateway } from './local-push-gateway';
 import { notifier } from './notifier';
 import type { Push } from './push-gateway';
@@ -16,20 +18,31 @@ function attempt(call: Promise<void>): void {
   call.catch((error: unknown) => console.warn('A notification call failed', error));
 }
 
-async function show(push: Push): Promise<void> {
-  if ((await notifier.readPermission()) === 'granted') await notifier.show(push);
+/** The `conversationId` of a channel's notification. The service worker knows it too. */
+const CHANNELS = 'channels';
+
+async function show(kind: 'visitors' | 'channels', push: Push, t: Translate): Promise<void> {
+  const switches = await readAlertSwitches();
+  if (!switches[kind] || (await notifier.readPermission()) !== 'granted') return;
+  await notifier.show(switches.previews ? push : { ...push, body: t('settings.hiddenText') });
+}
+
+function followTap(target: string): void {
+  if (target === CHANNELS) openAccountPage('Developer');
+  else openConversation(target);
 }
 
 /** Notifications, the icon's badge and the browser's title, for as long as someone is signed in. */
 export function useVisitorAlerts(): void {
   useNotifications();
+  useChannelNotifications();
   useDismissalOnceRead();
 
   const unread = useUnreadCount();
   useEffect(() => attempt(notifier.showUnreadCount(unread)), [unread]);
 
   useEffect(() => {
-    const stopFollowingTaps = notifier.onTap(openConversation);
+    const stopFollowingTaps = notifier.onTap(followTap);
     return () => {
       stopFollowingTaps();
       attempt(notifier.showUnreadCount(0));
@@ -46,7 +59,7 @@ function useNotifications(): void {
   const isForeground = useIsForeground();
 
   const announce = useEffectEvent((push: Push) => {
-    if (!isForeground || push.conversationId !== openId) attempt(show(push));
+    if (!isForeground || push.conversationId !== openId) attempt(show('visitors', push, t));
   });
 
   useEffect(() => {
@@ -59,6 +72,16 @@ function useNotifications(): void {
       attempt(gateway.unregister(token));
     };
   }, [client, t, token]);
+}
+
+function useChannelNotifications(): void {
+  const t = useStrings();
+  const { link } = useTeamClient();
+  const announce = useEffectEvent(({ entryId, channelName, preview }: ChannelAlert) => {
+    const push = { id: entryId, conversationId: CHANNELS, title: channelName, body: preview };
+    attempt(show('channels', push, t));
+  });
+  useEffect(() => link.on('channel:entry', (alert) => announce(alert)), [link]);
 }
 
 /** Read on any of the team's devices, or lost with its site: its notifications are old news. */

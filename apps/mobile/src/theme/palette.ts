@@ -48,3 +48,13 @@ const light: Palette = {
 };
 
 export const palettes = { dark, light };
+
+/** Offered for the bubble, beside the owner's own colour. */
+export const BUBBLE_SWATCHES = [
+  { name: 'orange', color: brand.accent },
+  { name: 'red', color: '#D9453B' },
+  { name: 'purple', color: '#7C4DDB' },
+  { name: 'blue', color: '#2563EB' },
+  { name: 'green', color: '#1F8A5B' },
+  { name: 'black', color: '#16161A' },
+] as const;

@@ -1,24 +1,17 @@
-import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { StyleSheet } from 'react-native';
 import { radius, size, space } from './metrics';
 import { palettes, type Palette } from './palette';
 import { fonts, typeScale } from './type-scale';
+import { useScheme, type Scheme } from './useScheme';
 
 const scales = { space, radius, size, fonts, typeScale };
 
-export type Theme = typeof scales & { scheme: 'dark' | 'light'; colors: Palette };
+export type Theme = typeof scales & { scheme: Scheme; colors: Palette };
 
-const themes: Record<Theme['scheme'], Theme> = {
+const themes: Record<Scheme, Theme> = {
   dark: { ...scales, scheme: 'dark', colors: palettes.dark },
   light: { ...scales, scheme: 'light', colors: palettes.light },
 };
-
-const systemScheme = (): Theme['scheme'] =>
-  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
-
-// One listener for the app: on the web, `useColorScheme` subscribes anew after every render.
-const useScheme = create(systemScheme);
-Appearance.addChangeListener(() => useScheme.setState(systemScheme()));
 
 export function useTheme(): Theme {
   return themes[useScheme()];
@@ -28,7 +21,7 @@ export function useTheme(): Theme {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
+  const sheets: Partial<Record<Scheme, Styles>> = {};
   return function useStyles() {
     const theme = useTheme();
     return (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));

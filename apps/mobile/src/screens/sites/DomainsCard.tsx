@@ -5,27 +5,24 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { FormField, VERBATIM } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
+import { Section } from '../../components/Section';
 import { SettingRow } from '../../components/SettingRow';
 import { Text } from '../../components/Text';
-import { useSaveDomains } from '../../hooks/useSites';
+import { useChangeSite } from '../../hooks/useSites';
 import { useStrings } from '../../i18n';
 
 const formSchema = z.object({ domain: domainSchema });
 
 export function DomainsCard({ site }: { site: Site }): ReactElement {
   const t = useStrings();
-  const save = useSaveDomains(site.id);
+  const save = useChangeSite(site.id);
   const canEdit = site.role === 'owner' && !site.readOnly;
   const { domains } = site;
   return (
-    <Card>
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('sites.domains')}
-      </Text>
+    <Section title={t('sites.domains')}>
       <Text variant="small" tone={domains.length > 0 ? 'secondary' : 'accent'}>
         {t(domains.length > 0 ? 'sites.domainsDetail' : 'sites.noDomains')}
       </Text>
@@ -37,20 +34,20 @@ export function DomainsCard({ site }: { site: Site }): ReactElement {
               size={20}
               label={t('sites.removeDomain', { domain })}
               disabled={save.isPending}
-              onPress={() => save.mutate(domains.filter((other) => other !== domain))}
+              onPress={() => save.mutate({ domains: domains.filter((other) => other !== domain) })}
             />
           )}
         </SettingRow>
       ))}
       {canEdit && <NewDomainField domains={domains} save={save} />}
       <InlineError error={save.error} />
-    </Card>
+    </Section>
   );
 }
 
 interface NewDomainProps {
   domains: string[];
-  save: ReturnType<typeof useSaveDomains>;
+  save: ReturnType<typeof useChangeSite>;
 }
 
 function NewDomainField({ domains, save }: NewDomainProps): ReactElement {
@@ -65,7 +62,7 @@ function NewDomainField({ domains, save }: NewDomainProps): ReactElement {
     const refuse = (message: string): void => setError('domain', { type: 'sentence', message });
     if (isListed(domain, domains)) refuse(t('sites.domainListed'));
     else if (domains.length >= limit) refuse(t('sites.domainsFull', { limit }));
-    else save.mutate([...domains, domain], { onSuccess: () => reset() });
+    else save.mutate({ domains: [...domains, domain] }, { onSuccess: () => reset() });
   }
   const submit = (): void => {
     if (!save.isPending) void handleSubmit(add)();

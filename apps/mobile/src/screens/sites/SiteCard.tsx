@@ -8,13 +8,13 @@ import { useStrings } from '../../i18n';
 import { openInstall } from '../../navigation/actions';
 import { useOpenRouteParam } from '../../navigation/useOpenRouteParam';
 import { makeStyles, useTheme } from '../../theme';
+import { InstallStatus } from './InstallStatus';
 
 export function SiteCard({ site }: { site: Site }): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
   const isOpen = useOpenRouteParam('siteId') === site.id;
-  const isInstalled = site.installedAt !== null;
   return (
     <Pressable role="button" onPress={() => openInstall(site.id)}>
       {({ pressed }) => (
@@ -26,10 +26,7 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
             <Text variant="small" tone="secondary" numberOfLines={2}>
               {site.domains.join(', ') || t('sites.noDomains')}
             </Text>
-            <Text variant="caption" tone={isInstalled ? 'agent' : 'accent'}>
-              {t(isInstalled ? 'sites.installed' : 'sites.notInstalled')}
-              {site.readOnly && ` · ${t('sites.readOnly')}`}
-            </Text>
+            <InstallStatus site={site} />
           </View>
           <Icon name="chevron-right" color={colors.faintText} />
         </Card>

@@ -1,35 +1,48 @@
+import type { Site } from '@live-chat/protocol';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { Card } from '../../components/Card';
 import { InlineError } from '../../components/InlineError';
+import { LinkRow } from '../../components/LinkRow';
 import { Page } from '../../components/Page';
-import { Spinner } from '../../components/Spinner';
-import { useSites } from '../../hooks/useSites';
 import { useStrings } from '../../i18n';
-import { openSites } from '../../navigation/actions';
+import { openAgent, openBubbleSettings, openSites } from '../../navigation/actions';
+import { SiteTeamCard } from '../team/SiteTeamCard';
+import { DeleteSiteButton } from './DeleteSiteButton';
 import { DomainsCard } from './DomainsCard';
 import { InstallCard } from './InstallCard';
+import { NameCard } from './NameCard';
+import { WithSite } from './WithSite';
 
 export function SiteScreen({ siteId }: { siteId: string }): ReactElement {
-  const t = useStrings();
-  const { items, status } = useSites();
-  const site = items.find(({ id }) => id === siteId);
+  return <WithSite siteId={siteId}>{(site) => <SiteDetail site={site} />}</WithSite>;
+}
 
-  if (!site) {
-    return (
-      <Page title={t('shell.sites')} onBack={openSites}>
-        {status === 'loading' ? (
-          <Spinner />
-        ) : (
-          <EmptyState title={t(status === 'failed' ? 'sites.loadFailed' : 'errors.not_found')} />
-        )}
-      </Page>
-    );
-  }
+function SiteDetail({ site }: { site: Site }): ReactElement {
+  const t = useStrings();
+  const isOwner = site.role === 'owner';
+  const canEdit = isOwner && !site.readOnly;
   return (
     <Page title={site.name} onBack={openSites}>
       <InlineError error={site.readOnly && t('errors.site_read_only')} />
       <InstallCard site={site} />
       <DomainsCard site={site} />
+      {canEdit && (
+        <Card>
+          <LinkRow
+            label={t('sites.bubble.title')}
+            detail={t('sites.bubble.detail')}
+            onPress={() => openBubbleSettings(site.id)}
+          />
+          <LinkRow
+            label={t('sites.agent')}
+            detail={t('sites.agentDetail')}
+            onPress={() => openAgent(site.id)}
+          />
+        </Card>
+      )}
+      <SiteTeamCard site={site} />
+      {canEdit && <NameCard site={site} />}
+      {isOwner && <DeleteSiteButton site={site} />}
     </Page>
   );
 }
