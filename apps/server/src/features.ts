@@ -6,6 +6,7 @@ import { startEmailedReplies } from './emailed-replies/start';
 import type { Feature } from './feature';
 import { mcpRoutes } from './mcp/routes';
 import { prestashopRoutes } from './prestashop/routes';
+import { shopConnectionRoutes } from './shop-connections/routes';
 import { shopifyRoutes } from './shopify/routes';
 import { statsRoutes } from './stats/routes';
 import { teamRoutes } from './team/routes';
@@ -24,6 +25,7 @@ export const FEATURES: readonly Feature[] = [
   apiKeyRoutes,
   mcpRoutes,
   startChannels,
+  shopConnectionRoutes,
   shopifyRoutes,
   prestashopRoutes,
 ];

@@ -12,9 +12,10 @@ import type { Tx } from '../db/database';
 import type { SignInRow } from '../db/tables/auth';
 import { transact } from '../db/transaction';
 import { randomToken } from '../identity/secret';
+import type { Mail } from '../mail/mailer';
 import { DAY_MS, isoAfter, MINUTE_MS } from '../time';
 import { openSession } from './sessions';
-import { signInMail } from './sign-in-mail';
+import { signInMail, type SignInOffer } from './sign-in-mail';
 
 const LIFETIME_MINUTES = 15;
 const GUESSES_PER_CODE = 5;
@@ -27,12 +28,16 @@ const expiryOf = (signIn: SignInRow): string =>
 const isOpen = (signIn: SignInRow, now: Date): boolean =>
   signIn.usedAt === null && now.toISOString() < expiryOf(signIn);
 
-/** Never looks at the users table, so that no answer can tell who has an account. */
+/**
+ * Never looks at the users table, so that no answer can tell who has an account.
+ * Returns the hash by which the sign-in is stored.
+ */
 export async function startEmailSignIn(
   context: Context,
   email: string,
   locale: Locale,
-): Promise<void> {
+  compose: (offer: SignInOffer) => Mail = signInMail,
+): Promise<string> {
   const { db, signer, mailer, log, now } = context;
   const token = randomToken(32);
   const tokenHash = signer.hash(token);
@@ -59,9 +64,12 @@ export async function startEmailSignIn(
   });
 
   // Sent at once and not as a job, which would hold the token in the clear and hide a failure.
-  const link = `${context.publicUrl()}/auth/link?token=${token}`;
+  const server = context.publicUrl();
   try {
-    await mailer.send(signInMail({ to: email, locale, link, code, minutes: LIFETIME_MINUTES }));
+    await mailer.send(
+      compose({ to: email, locale, server, token, code, minutes: LIFETIME_MINUTES }),
+    );
+    return tokenHash;
   } catch (err) {
     log.error({ err }, 'A sign-in mail could not be sent');
     await db
@@ -92,7 +100,7 @@ export async function verifyEmailSignIn(
   // A wrong guess returns, and does not throw, so that its count is committed.
   const tokens = await transact(context.db, async (tx) => {
     const signIn = await ('token' in proof
-      ? findByToken(context, tx, proof.token)
+      ? findOpenSignIn(context, tx, proof.token)
       : findByCode(context, tx, proof));
     if (!signIn) return null;
     const now = context.now();
@@ -107,7 +115,7 @@ export async function verifyEmailSignIn(
   return tokens;
 }
 
-async function findByToken(
+export async function findOpenSignIn(
   { signer, now }: Context,
   tx: Tx,
   token: string,

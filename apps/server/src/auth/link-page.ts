@@ -5,13 +5,15 @@ import { browserLocale, sendPage } from '../html/page';
 import type { App } from '../http/app';
 import { SIGN_IN_STRINGS } from './strings';
 
+export const linkTokenSchema = z.object({ token: z.string().regex(/^[\w-]{1,200}$/) });
+
 /** Mail scanners fetch links, so this page only hands the token on and spends nothing. */
 export function linkPageRoute(app: App, { publicUrl }: Context): void {
   app.get(
     '/auth/link',
     {
       config: { callers: 'anyone' },
-      schema: { hide: true, querystring: z.object({ token: z.string().regex(/^[\w-]{1,200}$/) }) },
+      schema: { hide: true, querystring: linkTokenSchema },
     },
     (request, reply) => {
       const { token } = request.query;

@@ -5,6 +5,7 @@ import { html, type Html } from './html';
 interface Page {
   locale: Locale;
   title: string;
+  head?: Html;
   body: Html;
 }
 
@@ -100,12 +101,8 @@ export function allowOwnScripts(reply: FastifyReply, publicUrl: string): Fastify
   return reply.header('content-security-policy', policy.join('; '));
 }
 
-export function sendPage(
-  reply: FastifyReply,
-  publicUrl: string,
-  { locale, title, body }: Page,
-): FastifyReply {
-  const page = html`<!doctype html>
+export function pageMarkup({ locale, title, head, body }: Page): string {
+  return html`<!doctype html>
     <html lang="${locale}">
       <head>
         <meta charset="utf-8" />
@@ -113,11 +110,14 @@ export function sendPage(
         <meta name="robots" content="noindex" />
         <link rel="icon" href="data:," />
         <title>${title}</title>
-        ${BASE_STYLE}
+        ${head ?? []} ${BASE_STYLE}
       </head>
       <body>
         ${body}
       </body>
-    </html>`;
-  return allowOwnScripts(reply, publicUrl).type('text/html; charset=utf-8').send(page.markup);
+    </html>`.markup;
+}
+
+export function sendPage(reply: FastifyReply, publicUrl: string, page: Page): FastifyReply {
+  return allowOwnScripts(reply, publicUrl).type('text/html; charset=utf-8').send(pageMarkup(page));
 }
