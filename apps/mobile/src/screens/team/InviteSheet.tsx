@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, Share } from 'react-native';
 import { createInvite, revokeInvite } from '../../api/members';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { CopyButton } from '../../components/CopyButton';
+import { CopyBox } from '../../components/CopyBox';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -57,14 +56,13 @@ function InviteLink({
   return (
     <>
       <Text tone="secondary">{t('team.linkDetail', { date })}</Text>
-      <Card>
-        <Text selectable variant="code">
-          {invite.url}
-        </Text>
-        <CopyButton text={invite.url} />
-      </Card>
+      <CopyBox text={invite.url} label={t('common.copy')} variant="primary" />
       {Platform.OS !== 'web' && (
-        <Button label={t('team.share')} onPress={() => void Share.share({ message: invite.url })} />
+        <Button
+          variant="outline"
+          label={t('team.share')}
+          onPress={() => void Share.share({ message: invite.url })}
+        />
       )}
       <InlineError error={revoke.error} />
       <Button

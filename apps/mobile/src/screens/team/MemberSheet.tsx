@@ -2,9 +2,9 @@ import type { Membership } from '@live-chat/protocol';
 import { useState, type ReactElement } from 'react';
 import { assignSites, removeMember } from '../../api/members';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useTeamWrite } from '../../hooks/useTeam';
 import { useStrings } from '../../i18n';
 import { SiteChecklist } from './SiteChecklist';
@@ -22,32 +22,28 @@ export function MemberSheet({ member, onClose }: Props): ReactElement {
   const save = useTeamWrite(assignSites);
   const remove = useTeamWrite(removeMember);
 
+  if (isRemoving) {
+    return (
+      <ConfirmSheet
+        title={email}
+        detail={t('team.removeDetail')}
+        confirmLabel={t('common.remove')}
+        call={remove}
+        onConfirm={() => remove.mutate(userId, { onSuccess: onClose })}
+        onClose={() => setRemoving(false)}
+      />
+    );
+  }
   return (
     <Sheet visible title={email} onClose={onClose}>
-      {isRemoving ? (
-        <>
-          <Text tone="secondary">{t('team.removeDetail')}</Text>
-          <InlineError error={remove.error} />
-          <Button
-            variant="danger"
-            label={t('common.remove')}
-            busy={remove.isPending}
-            onPress={() => remove.mutate(userId, { onSuccess: onClose })}
-          />
-          <Button variant="outline" label={t('common.cancel')} onPress={() => setRemoving(false)} />
-        </>
-      ) : (
-        <>
-          <SiteChecklist siteIds={siteIds} onChange={setSiteIds} />
-          <InlineError error={save.error} />
-          <Button
-            label={t('team.save')}
-            busy={save.isPending}
-            onPress={() => save.mutate({ userId, siteIds }, { onSuccess: onClose })}
-          />
-          <Button variant="danger" label={t('team.remove')} onPress={() => setRemoving(true)} />
-        </>
-      )}
+      <SiteChecklist siteIds={siteIds} onChange={setSiteIds} />
+      <InlineError error={save.error} />
+      <Button
+        label={t('team.save')}
+        busy={save.isPending}
+        onPress={() => save.mutate({ userId, siteIds }, { onSuccess: onClose })}
+      />
+      <Button variant="danger" label={t('team.remove')} onPress={() => setRemoving(true)} />
     </Sheet>
   );
 }
