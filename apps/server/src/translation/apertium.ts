@@ -43,7 +43,8 @@ export function apertium(dataFolder: string | undefined): Engine {
   return async ({ text, from, to }, signal) => {
     const [source, target] = [MODES.get(from), MODES.get(to)];
     if (!source || !target) return null;
-    let result = text;
+    // It would take this character for the end of the text.
+    let result = text.replaceAll('\uffff', ' ');
     for (const mode of [...source.into, ...target.outOf]) {
       result = await runApertium([...options, mode], result, signal);
     }

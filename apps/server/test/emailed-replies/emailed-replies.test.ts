@@ -218,7 +218,8 @@ describe('unsubscribing', () => {
     expect(mails).toHaveLength(2);
 
     const body = new URLSearchParams({ 'List-Unsubscribe': 'One-Click' });
-    for (const _ of [1, 2]) expect((await fetch(link, { method: 'POST', body })).status).toBe(200);
+    expect((await fetch(link, { method: 'POST', body })).status).toBe(200);
+    expect((await fetch(link, { method: 'POST', body })).status).toBe(200);
     await mailed();
     expect(mails).toHaveLength(2);
     expect((await fetch(link.slice(0, -5), { method: 'POST', body })).status).toBe(410);
