@@ -34,11 +34,11 @@ const FILLER_WORDS: Record<Locale, string> = {
     welche welchen welcher welches wie wir wo wurde zeig zeigen zu zum zur`,
   it: `a acquistare al alla anche ancora articoli articolo avete bisogno c cerco cercando che ci come comprare
     con cosa da dei del della delle di dove e favore gli ha hai ho i il in l la le lo mi mostrami nel o paio
-    per posso potete prodotti prodotto qual qualche qualcosa quale quali quello questa queste questi questo
+    per posso potete prodotti prodotto qual quanto qualche qualcosa quale quali quello questa queste questi questo
     serve si sono sto su un una uno vedere vendete voglio voi vorrei vostra vostro politica fate`,
   pt: `a ainda algo algum alguma algumas alguns ao artigo artigos as com como comprar da das de do dos e
     ele ela em essa esse esta estao este estou eu favor gostaria ha isso me mostre na nas no nos o onde os ou par
-    para pode podem por posso preciso procurando procuro produto produtos quais qual que queria quero sao
+    para pode podem por posso preciso procurando procuro produto produtos quais qual quanto que queria quero sao
     se seu sua tem ter um uma umas uns vende vendem ver voce voces vossa vosso politica fazem`,
 };
 

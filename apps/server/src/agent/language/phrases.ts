@@ -44,8 +44,8 @@ export const PRICE = telling(
    (?:a_)?combien prix tarifs? coute(?:nt)?
    cuanto(?:_valen?)? cuestan? precios?
    wie_?viel kostet kosten preise? teuer
-   quanto costa(?:no)? prezz[oi]
-   quanto custam? precos?`,
+   costa(?:no)? prezz[oi]
+   custam? precos?`,
 );
 
 export const STOCK = telling(

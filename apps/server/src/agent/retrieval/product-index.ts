@@ -2,20 +2,24 @@ import MiniSearch, { type MatchInfo } from 'minisearch';
 import type { Query } from '../language/understand';
 import { isInRange } from '../language/price-range';
 import { topicOf } from '../language/topics';
-import { compoundsOf, firstTerms, readTitle, type Listing, type Title } from './product-terms';
+import { compoundsOf, readTitle, type Listing, type Title } from './product-terms';
 import { Vocabulary } from './vocabulary';
 
 const SHOWN = 3;
 const KEYWORD_TERMS = 40;
 const DESCRIPTION_TERMS = 80;
 
-type Field = 'name' | 'suits' | 'keywords' | 'description';
-const FIELDS: Field[] = ['name', 'suits', 'keywords', 'description'];
+/** Roughly what each of these takes in memory, in bytes. */
+const BYTES = { product: 1300, indexedTerm: 60, newTerm: 400 };
+
+type Field = 'name' | 'suits' | 'keywords';
 
 interface Entry extends Title {
   id: string;
   price: number;
   inStock: boolean;
+  /** All its terms, between spaces. A description only confirms a match, so it is not indexed. */
+  terms: string;
 }
 
 interface Candidate {
@@ -43,29 +47,31 @@ export class ProductIndex {
   private readonly entries: Entry[] = [];
   private readonly vocabulary = new Vocabulary();
   private readonly index = new MiniSearch<Record<Field, string> & { id: number }>({
-    fields: FIELDS,
+    fields: ['name', 'suits', 'keywords'],
     tokenize: (terms) => terms.split(' '),
     processTerm: (term) => term,
   });
 
-  /** Returns how many terms it took. */
+  /** Returns about how many bytes that took. */
   add({ id, title, keywords, description, price, inStock }: Listing): number {
-    const entry = { id, price: Number(price), inStock, ...readTitle(title) };
-    const terms: Record<Field, string[]> = {
-      name: [...entry.name, ...compoundsOf(title)],
-      suits: entry.suits,
-      keywords: firstTerms(keywords, KEYWORD_TERMS),
-      description: firstTerms(description, DESCRIPTION_TERMS),
-    };
-    for (const field of FIELDS) this.vocabulary.add(terms[field], field !== 'description');
+    const { vocabulary } = this;
+    const known = vocabulary.size;
+    const { name, suits, serves } = readTitle(title);
+    const spellings = [...name, ...compoundsOf(title)];
+    const searchWords = vocabulary.addText(keywords, KEYWORD_TERMS);
+    const labels = [...spellings, ...suits, ...searchWords];
+    const terms = ['', ...labels, ...vocabulary.addText(description, DESCRIPTION_TERMS), ''].join(
+      ' ',
+    );
+    vocabulary.addLabels(labels);
     this.index.add({
-      id: this.entries.push(entry) - 1,
-      name: terms.name.join(' '),
-      suits: terms.suits.join(' '),
-      keywords: terms.keywords.join(' '),
-      description: terms.description.join(' '),
+      id: this.entries.push({ id, price: Number(price), inStock, name, suits, serves, terms }) - 1,
+      name: spellings.join(' '),
+      suits: suits.join(' '),
+      keywords: searchWords.join(' '),
     });
-    return FIELDS.reduce((count, field) => count + terms[field].length, 0);
+    const indexed = labels.length * BYTES.indexedTerm + (vocabulary.size - known) * BYTES.newTerm;
+    return BYTES.product + id.length + terms.length + indexed;
   }
 
   search(query: Query): ProductMatches {
@@ -74,11 +80,19 @@ export class ProductIndex {
     if (!spelling || query.words.every(topicOf)) return NO_PRODUCTS;
     const terms = [...new Set(spelling.terms.values())];
     const head = spelling.terms.get(query.head ?? '') ?? '';
+    const spaced = terms.map((term) => ` ${term} `);
+    const accountsForAll = (entry: Entry | undefined): boolean =>
+      entry !== undefined &&
+      isInRange(entry.price, query) &&
+      spaced.every((term) => entry.terms.includes(term));
     const candidates = this.index
-      .search(terms.join(' '), { combineWith: 'AND' })
+      // Unlike a filter, a boost of 0 spares the work of scoring a product.
+      .search(terms.join(' '), {
+        boostDocument: (id: number) => Number(accountsForAll(this.entries[id])),
+      })
       .flatMap(({ id, match }) => {
         const entry = this.entries[id as number];
-        return entry && isInRange(entry.price, query) ? weigh(entry, match, head) : [];
+        return entry ? weigh(entry, match, terms, head) : [];
       });
     // Whoever names a product in full wants that one, and not all that resemble it.
     const whole = terms.length > 1 ? candidates.filter(({ isWholeName }) => isWholeName) : [];
@@ -95,9 +109,9 @@ export class ProductIndex {
 }
 
 /** Nothing if the product only mentions what was asked for. */
-function weigh(entry: Entry, match: MatchInfo, head: string): Candidate | [] {
-  const terms = Object.keys(match);
-  const isIn = (term: string, field: Field): boolean => match[term]?.includes(field) ?? false;
+function weigh(entry: Entry, match: MatchInfo, terms: string[], head: string): Candidate | [] {
+  const isIn = (term: string, field: Field): boolean =>
+    Object.hasOwn(match, term) && Boolean(match[term]?.includes(field));
   const isLabel = (term: string): boolean =>
     isIn(term, 'name') || (isIn(term, 'keywords') && !isIn(term, 'suits'));
   const named = terms.filter((term) => isIn(term, 'name')).length;
@@ -111,7 +125,7 @@ function weigh(entry: Entry, match: MatchInfo, head: string): Candidate | [] {
     entry,
     named,
     isWholeName: entry.name.every((term) => terms.includes(term)),
-    described: terms.filter((term) => match[term]?.every((field) => field === 'description')),
+    described: terms.filter((term) => !Object.hasOwn(match, term)),
   };
 }
 
@@ -126,7 +140,13 @@ function best(candidates: Candidate[], { order }: Query): ProductMatches {
     b.named - a.named ||
     inStockFirst(a, b) ||
     a.entry.name.length - b.entry.name.length;
-  const shown = candidates.sort(order ? byPrice : byFit).slice(0, SHOWN);
+  const compare = order ? byPrice : byFit;
+  let shown: Candidate[] = [];
+  for (const candidate of candidates) {
+    const last = shown[SHOWN - 1];
+    if (last && compare(candidate, last) >= 0) continue;
+    shown = [...shown, candidate].sort(compare).slice(0, SHOWN);
+  }
   return {
     ids: shown.map(({ entry }) => entry.id),
     total: candidates.length,

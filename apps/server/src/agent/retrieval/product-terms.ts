@@ -1,6 +1,6 @@
 import type { Product } from '@live-chat/protocol';
 import { SERVES, SUITS } from '../language/phrases';
-import { fold, stemOf, stemsOf, wordsOf } from '../language/words';
+import { fold, stemOf, wordsOf } from '../language/words';
 
 export type Listing = Pick<
   Product,
@@ -37,8 +37,4 @@ export function readTitle(title: string): Title {
 export function compoundsOf(text: string): string[] {
   const compounds = fold(text).match(/\b(?:\w+-\w+|[a-z] [a-z]{3,})/g) ?? [];
   return compounds.map((compound) => stemOf(compound.replace(/[- ]/, '')));
-}
-
-export function firstTerms(text: string, count: number): string[] {
-  return [...new Set(stemsOf(text))].slice(0, count);
 }

@@ -2,19 +2,17 @@ import type { SourcePage } from '../../catalog/source-reader';
 import type { Query } from '../language/understand';
 import { PassageIndex, type Passage } from './passage-index';
 import { NO_PRODUCTS, ProductIndex, type ProductMatches } from './product-index';
-import type { Listing } from './product-terms';
+import type { Listing } from './product-bytes';
 
-/** The indexed terms of all sites together. A term takes up to about 60 bytes. */
-const TERM_BUDGET = 6_000_000;
-/** What a product or a site takes besides its terms, counted in terms. */
-const ENTRY_OVERHEAD = 15;
-const LETTERS_PER_TERM = 5;
+/** For all sites together, by estimate. */
+const BUDGET_BYTES = 384 * 2 ** 20;
+const BYTES = { site: 10_000, pageLetter: 20 };
 const LONGEST_QUERY = 12;
 
 interface SiteIndex {
   /** Null until it is complete. */
   version: string | null;
-  terms: number;
+  bytes: number;
   products: ProductIndex;
   passages: PassageIndex;
   productPages: Set<string | null>;
@@ -30,7 +28,7 @@ export class SiteIndexes {
   /** In the order of their last use. */
   private readonly sites = new Map<string, SiteIndex>();
 
-  constructor(private readonly budget = TERM_BUDGET) {}
+  constructor(private readonly budget = BUDGET_BYTES) {}
 
   /** Whether this version is ready to search. If not, an empty index is waiting to be filled. */
   open(siteId: string, version: string): boolean {
@@ -38,11 +36,12 @@ export class SiteIndexes {
     this.sites.delete(siteId);
     this.sites.set(siteId, {
       version: null,
-      terms: ENTRY_OVERHEAD,
+      bytes: BYTES.site,
       products: new ProductIndex(),
       passages: new PassageIndex(),
       productPages: new Set(),
     });
+    this.keepToBudget();
     return false;
   }
 
@@ -50,8 +49,8 @@ export class SiteIndexes {
     const site = this.use(siteId);
     for (const listing of listings) {
       // A catalog that would crowd out all others gives up its remaining descriptions.
-      const description = site.terms < this.budget / 2 ? listing.description : '';
-      site.terms += site.products.add({ ...listing, description }) + ENTRY_OVERHEAD;
+      const description = site.bytes < this.budget / 2 ? listing.description : '';
+      site.bytes += site.products.add({ ...listing, description });
       site.productPages.add(listing.pageUrl);
     }
     this.keepToBudget();
@@ -62,7 +61,7 @@ export class SiteIndexes {
     const site = this.use(siteId);
     if (site.productPages.has(page.url)) return;
     site.passages.addPage(page);
-    site.terms += page.text.length / LETTERS_PER_TERM;
+    site.bytes += page.text.length * BYTES.pageLetter;
     this.keepToBudget();
   }
 
@@ -92,11 +91,11 @@ export class SiteIndexes {
   }
 
   private keepToBudget(): void {
-    let total = [...this.sites.values()].reduce((sum, { terms }) => sum + terms, 0);
-    for (const [siteId, { terms }] of this.sites) {
+    let total = [...this.sites.values()].reduce((sum, { bytes }) => sum + bytes, 0);
+    for (const [siteId, { bytes }] of this.sites) {
       if (total <= this.budget) return;
       this.sites.delete(siteId);
-      total -= terms;
+      total -= bytes;
     }
   }
 }

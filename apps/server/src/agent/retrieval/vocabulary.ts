@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { stemOf } from '../language/words';
+import { stemOf, wordsOf } from '../language/words';
 
 const SHORTEST_TYPO = 5;
 /** Below this, a changed letter too often makes another word: "shorts" and "shirts". */
@@ -24,11 +24,29 @@ export interface Spelling {
 
 /** The terms of one catalog. */
 export class Vocabulary {
-  /** True for those in a title or a search word, which a typo may stand for. */
-  private readonly terms = new SearchableMap<boolean>();
+  private readonly stems = new Map<string, string>();
+  private readonly terms = new Set<string>();
+  /** Those in a title or a search word, which a typo may stand for. */
+  private readonly labels = new SearchableMap<true>();
 
-  add(terms: string[], isLabel: boolean): void {
-    for (const term of terms) this.terms.update(term, (wasLabel) => isLabel || wasLabel === true);
+  get size(): number {
+    return this.terms.size;
+  }
+
+  /** Returns the first `count` different terms of a text. */
+  addText(text: string, count: number): string[] {
+    const terms = new Set<string>();
+    for (const word of wordsOf(text)) {
+      if (terms.add(this.stems.get(word) ?? this.addWord(word)).size === count) break;
+    }
+    return [...terms];
+  }
+
+  addLabels(terms: string[]): void {
+    for (const term of terms) {
+      this.terms.add(term);
+      this.labels.set(term, true);
+    }
   }
 
   /** Null if the catalog has nothing like one of the words. */
@@ -38,7 +56,7 @@ export class Vocabulary {
       if (spelling.terms.has(word)) continue;
       const next = words[place + 1];
       const compound = stemOf(word + (next ?? ''));
-      if (next !== undefined && this.terms.get(compound) === true) {
+      if (next !== undefined && this.labels.has(compound)) {
         spelling.terms.set(word, compound).set(next, compound);
       } else if (this.terms.has(stemOf(word))) {
         spelling.terms.set(word, stemOf(word));
@@ -52,11 +70,18 @@ export class Vocabulary {
     return spelling;
   }
 
+  private addWord(word: string): string {
+    const stem = stemOf(word);
+    this.stems.set(word, stem);
+    this.terms.add(stem);
+    return stem;
+  }
+
   private correct(word: string): string | undefined {
     if (word.length < SHORTEST_TYPO) return undefined;
     const typed = stemOf(word);
-    return [...this.terms.fuzzyGet(typed, 2)]
-      .filter(([known, [isLabel, edits]]) => isLabel && isTypoOf(typed, known, edits, word.length))
+    return [...this.labels.fuzzyGet(typed, 2)]
+      .filter(([known, [, edits]]) => isTypoOf(typed, known, edits, word.length))
       .sort(([, [, a]], [, [, b]]) => a - b)[0]?.[0];
   }
 }
