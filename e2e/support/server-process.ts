@@ -3,7 +3,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { ApiClient } from '../../apps/server/test/support/api-client';
 import { createTestStorage, type TestStorage } from '../../apps/server/test/support/test-storage';
-import { BUILT_SERVER, ROOT } from '../../scripts/support/paths';
+import { BUILT_SERVER } from '../../scripts/support/paths';
 
 /** The built server in a process of its own, with default settings and empty storage. */
 export class ServerProcess extends ApiClient {
@@ -13,23 +13,27 @@ export class ServerProcess extends ApiClient {
     port: number,
     private readonly storage: TestStorage,
     readonly env: Record<string, string>,
+    private readonly program: string,
   ) {
     super(`http://127.0.0.1:${port}`, storage.env.DATA_DIR);
   }
 
-  static async start(settings: Record<string, string> = {}): Promise<ServerProcess> {
+  static async start(
+    settings: Record<string, string> = {},
+    program = BUILT_SERVER,
+  ): Promise<ServerProcess> {
     const port = await getPort({ host: '127.0.0.1' });
     const storage = await createTestStorage();
     const env = { ...storage.env, ...settings, PORT: String(port) };
-    const server = new ServerProcess(port, storage, env);
+    const server = new ServerProcess(port, storage, env, program);
     await server.restart();
     return server;
   }
 
   async restart(): Promise<void> {
     await this.stop();
-    const child = spawn(process.execPath, [BUILT_SERVER], {
-      cwd: ROOT,
+    const child = spawn(process.execPath, [this.program, 'start'], {
+      cwd: this.dataDir,
       env: this.env,
       stdio: ['ignore', 'pipe', 'inherit'],
     });

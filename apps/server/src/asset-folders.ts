@@ -10,3 +10,5 @@ export const BUILT_ASSETS: AssetFolders = {
   bubble: fileURLToPath(new URL('../../bubble/dist', import.meta.url)),
   website: fileURLToPath(new URL('../../mobile/dist/web', import.meta.url)),
 };
+
+export const INTEGRATIONS_FOLDER = fileURLToPath(new URL('../../../integrations', import.meta.url));

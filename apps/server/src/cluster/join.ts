@@ -1,7 +1,7 @@
-import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { openPool } from '../db/postgres';
+import { fileStoreAddress } from '../files/open-file-store';
 import type { Signer } from '../identity/signer';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
@@ -22,8 +22,7 @@ export async function joinNodes(
   { db, settings, signer, log }: Node,
   url: string,
 ): Promise<NodeBus> {
-  const store = settings.s3?.bucketUrl ?? join(settings.dataDir, 'uploads');
-  const name = `${NAME} ${signer.hash(store).slice(0, 16)}`;
+  const name = `${NAME} ${signer.hash(fileStoreAddress(settings)).slice(0, 16)}`;
   const { rows: strangers } = await sql`
     select from pg_stat_activity where datname = current_database()
     and application_name like ${`${NAME} %`} and application_name <> ${name}

@@ -4,6 +4,7 @@ import { SECOND_MS } from '../time';
 
 /** An empty parcel shows a lost one that nothing else followed. */
 const HEARTBEAT_MS = 3 * SECOND_MS;
+const SILENCE_MS = 3 * HEARTBEAT_MS;
 
 type Notice = [topic: string, payload: unknown];
 
@@ -24,9 +25,10 @@ export interface Carrier {
 /** What servers on one database tell each other. All that one turn publishes travels together. */
 export class NodeBus {
   private readonly nodeId = randomUUID();
+  private readonly joinedAt = performance.now();
   private readonly topics = new EventEmitter();
-  private readonly lastNumbers = new Map<string, number>();
-  private readonly heartbeat = setInterval(() => this.flush(), HEARTBEAT_MS);
+  private readonly lastHeard = new Map<string, { number: number; at: number }>();
+  private readonly heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
   private waiting: Notice[] = [];
   private number = 0;
   private flushing?: NodeJS.Immediate;
@@ -46,7 +48,7 @@ export class NodeBus {
     this.topics.on(topic, listener);
   }
 
-  /** Something that another node published never arrived. */
+  /** Something that another node published may never have arrived. */
   onLoss(listener: () => void): void {
     this.topics.on('loss', listener);
   }
@@ -57,6 +59,16 @@ export class NodeBus {
     await this.carrier.close();
   }
 
+  /** A node that falls silent may have stored something that it never told of. */
+  private beat(): void {
+    this.flush();
+    for (const [nodeId, { at }] of this.lastHeard) {
+      if (performance.now() - at < SILENCE_MS) continue;
+      this.lastHeard.delete(nodeId);
+      this.topics.emit('loss');
+    }
+  }
+
   private flush(): void {
     clearImmediate(this.flushing);
     this.flushing = undefined;
@@ -65,9 +77,11 @@ export class NodeBus {
   }
 
   private receive({ nodeId, number, notices }: Parcel): void {
-    const last = this.lastNumbers.get(nodeId);
-    this.lastNumbers.set(nodeId, number);
-    if (last !== undefined && number !== last + 1) this.topics.emit('loss');
+    // Only a node that has just joined may begin in the middle.
+    const isNew = performance.now() - this.joinedAt < SILENCE_MS;
+    const expected = this.lastHeard.get(nodeId)?.number ?? (isNew ? number - 1 : 0);
+    this.lastHeard.set(nodeId, { number, at: performance.now() });
+    if (number !== expected + 1) this.topics.emit('loss');
     for (const [topic, payload] of notices) this.topics.emit(topic, payload);
   }
 }

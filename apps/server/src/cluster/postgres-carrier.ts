@@ -13,11 +13,23 @@ export const PARCEL_TABLE = sql`create unlogged table if not exists socket_io_at
   id bigserial primary key, created_at timestamptz default now(), payload bytea
 )`;
 
+/** The adapter would keep its broken connection for ever, and leave the pool none for parcels. */
+function releasingBrokenListeners(pool: pg.Pool): pg.Pool {
+  const connect = async (): Promise<pg.PoolClient> => {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  };
+  return { query: pool.query.bind(pool), connect } as pg.Pool;
+}
+
 /** Socket.IO's adapter, on a server that no client can reach. */
 export function postgresCarrier(pool: pg.Pool, log: Log): Carrier {
   const errorHandler = (err: Error): void => log.warn({ err }, 'Other nodes could not be reached');
   // With a threshold, a small parcel would overtake a large one, which goes by way of a table.
-  const adapter = createAdapter(pool, { payloadThreshold: 0, errorHandler });
+  const adapter = createAdapter(releasingBrokenListeners(pool), {
+    payloadThreshold: 0,
+    errorHandler,
+  });
   const { sockets: nodes } = new Server({ adapter });
   return {
     // As JSON, since the adapter's own encoding would turn `undefined` into `null`.

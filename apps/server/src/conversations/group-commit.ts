@@ -1,7 +1,7 @@
 import { ApiError } from '@live-chat/protocol';
 
 /** Keeps a batch's statements within the databases' parameter limits, and its pause short. */
-export const MAX_BATCH = 250;
+export const MAX_BATCH = 500;
 
 /** Past this backlog a write is turned away at once, and its client retries. */
 const MAX_WAITING = 50_000;

@@ -12,17 +12,22 @@ import type { Tables } from './tables/index';
 export type Db = Kysely<Tables>;
 export type Tx = Transaction<Tables>;
 
-/** Opens PostgreSQL if it is set, or else SQLite, and brings the schema up to date. */
-export async function openDatabase({ databaseUrl, dataDir }: Settings, log: Log): Promise<Db> {
-  const db = new Kysely<Tables>({
-    dialect: databaseUrl
-      ? postgresDialect(databaseUrl, log)
-      : sqliteDialect(join(dataDir, 'chat.sqlite')),
+export const sqlitePath = (dataDir: string): string => join(dataDir, 'chat.sqlite');
+
+/** PostgreSQL if it is set, or else SQLite, with its schema as it stands. */
+export function connectDatabase({ databaseUrl, dataDir }: Settings, log: Log): Db {
+  return new Kysely<Tables>({
+    dialect: databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(sqlitePath(dataDir)),
     plugins: [new CamelCasePlugin()],
   });
+}
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(settings: Settings, log: Log): Promise<Db> {
+  const db = connectDatabase(settings, log);
   const { error } = await migrator(
     db,
-    databaseUrl ? sql`text collate "C"` : sql`text`,
+    settings.databaseUrl ? sql`text collate "C"` : sql`text`,
   ).migrateToLatest();
   if (!error) return db;
   await db.destroy();

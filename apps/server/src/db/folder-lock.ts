@@ -9,9 +9,12 @@ export function lockFolder(dataDir: string): () => void {
   } catch (error) {
     lock.close();
     if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
-    throw new Error(`Another server is using ${dataDir}. To run several, set DATABASE_URL.`, {
-      cause: error,
-    });
+    throw new Error(
+      `Another server is using ${dataDir}. Stop it first. Several need DATABASE_URL.`,
+      {
+        cause: error,
+      },
+    );
   }
   return () => lock.close();
 }

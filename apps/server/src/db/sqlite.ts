@@ -7,7 +7,11 @@ import {
   type DialectAdapter,
   type QueryCompiler,
   type SelectModifierNode,
+  type SqliteDatabase,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const CACHED_SQL_CHARACTERS = 300_000;
 
 /** SQLite runs one transaction at a time, so the row locks that PostgreSQL needs are left out. */
 class LockFreeCompiler extends SqliteQueryCompiler {
@@ -33,6 +37,16 @@ class PortableSqliteDialect extends SqliteDialect {
   }
 }
 
+/** Preparing a small statement takes longer than running it. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: CACHED_SQL_CHARACTERS,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => database.prepare(text),
+  });
+  return { prepare: (text) => statements.memo(text), close: () => database.close() };
+}
+
 export function sqliteDialect(path: string): Dialect {
   const database = new Sqlite(path);
   database.pragma('journal_mode = WAL');
@@ -42,5 +56,16 @@ export function sqliteDialect(path: string): Dialect {
   // Neither weakens that: they keep scratch data off the disk, and fold the log in less often.
   database.pragma('temp_store = MEMORY');
   database.pragma('wal_autocheckpoint = 8000');
-  return new PortableSqliteDialect({ database });
+  return new PortableSqliteDialect({ database: reusingStatements(database) });
+}
+
+/** Writes one moment of a database, which may be in use, to a new file. */
+export function snapshotSqlite(path: string, copyPath: string): void {
+  const database = new Sqlite(path, { fileMustExist: true });
+  try {
+    database.pragma('synchronous = FULL');
+    database.prepare('vacuum into ?').run(copyPath);
+  } finally {
+    database.close();
+  }
 }

@@ -4,6 +4,10 @@ import { openDiskFileStore } from './disk-file-store';
 import type { FileStore } from './file-store';
 import { openS3FileStore } from './s3-file-store';
 
-export async function openFileStore({ s3, dataDir }: Settings): Promise<FileStore> {
-  return s3 ? openS3FileStore(s3) : openDiskFileStore(join(dataDir, 'uploads'));
+export function fileStoreAddress({ s3, dataDir }: Settings): string {
+  return s3?.bucketUrl ?? join(dataDir, 'uploads');
+}
+
+export async function openFileStore(settings: Settings): Promise<FileStore> {
+  return settings.s3 ? openS3FileStore(settings.s3) : openDiskFileStore(fileStoreAddress(settings));
 }

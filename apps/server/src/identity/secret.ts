@@ -10,11 +10,24 @@ export function randomToken(bytes: number): string {
   return randomBytes(bytes).toString('hex');
 }
 
+const secretPath = (dataDir: string): string => join(dataDir, 'secret');
+
+export function saveSecret(dataDir: string, secret: string): Promise<void> {
+  return writeDurably(secretPath(dataDir), secret);
+}
+
 /** The operator's secret, or else the one that the first start left in the data folder. */
-export async function loadSecret({ secret, dataDir }: Settings): Promise<string> {
+export async function loadSecret(
+  { secret, dataDir }: Settings,
+  { mayCreate = true } = {},
+): Promise<string> {
   if (secret) return secret;
-  const path = join(dataDir, 'secret');
-  if (!existsSync(path)) await writeDurably(path, randomToken(32));
+  const path = secretPath(dataDir);
+  if (!existsSync(path)) {
+    if (!mayCreate)
+      throw new Error(`There is no ${path}. Set DATA_DIR or SECRET as for the server.`);
+    await saveSecret(dataDir, randomToken(32));
+  }
   const saved = (await readFile(path, 'utf8')).trim();
   if (saved === '') throw new Error(`${path} is empty. Restore it, or delete it for a new one.`);
   return saved;
