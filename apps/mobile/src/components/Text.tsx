@@ -38,7 +38,10 @@ export function Text({
 }
 
 // In style sheets, which the website turns into classes: inline styles cost time on every render.
-const useVariants = makeStyles(({ typeScale }) => styleEach(typeScale, (type) => ({ ...type })));
+// Without `minWidth`, a browser lets one long word push its neighbours off the screen.
+const useVariants = makeStyles(({ typeScale }) =>
+  styleEach(typeScale, (type) => ({ ...type, minWidth: 0 })),
+);
 const useTones = makeStyles(({ colors }) =>
   styleEach(TONE_COLORS, (name) => ({ color: colors[name] })),
 );
