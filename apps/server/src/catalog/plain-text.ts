@@ -5,8 +5,11 @@ const BLOCK_TAG =
   /^(p|div|br|hr|li|[oud]l|dd|h[1-6]|tr|table|section|article|blockquote|pre|details|address)$/;
 const CELL_TAG = /^(td|th|dt|summary|option)$/;
 
+/** Enough for any description, and little enough to be read on the chat's thread. */
+const MAX_DESCRIPTION_HTML = 30_000;
+
 /** The words of some HTML, with a line for each block. */
-export function plainText(html: string): string {
+export function plainText(html: string, maxHtmlLength = MAX_DESCRIPTION_HTML): string {
   let text = '';
   let unseenDepth = 0;
   const passTag = (name: string, step: number): void => {
@@ -20,6 +23,6 @@ export function plainText(html: string): string {
     ontext: (words) => {
       if (unseenDepth === 0) text += words.replace(/\s+/g, ' ');
     },
-  }).end(html);
+  }).end(html.slice(0, maxHtmlLength));
   return text.replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' ')).trim();
 }

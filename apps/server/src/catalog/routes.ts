@@ -1,5 +1,6 @@
 import { ApiError } from '@live-chat/protocol';
 import {
+  fileImportSchema,
   idSchema,
   newSourceSchema,
   pageSchema,
@@ -15,7 +16,9 @@ import type { App } from '../http/app';
 import { actorOf, USER_OR_KEY } from '../http/guard';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { noContent } from '../http/responses';
+import { discardRestOfBody, readIncomingFile } from '../uploads/incoming-file';
 import { listProducts } from './catalog';
+import { asRefusal, importFile } from './files/import-file';
 import { connectSource, listSources, removeSource, requestSync, requireSource } from './sources';
 
 const reading = { callers: USER_OR_KEY };
@@ -73,6 +76,30 @@ export function catalogRoutes(app: App, context: Context): void {
   );
 
   connectionRoutes(app, context);
+  fileRoute(app, context);
+}
+
+function fileRoute(app: App, context: Context): void {
+  app.post(
+    '/sites/:siteId/sources/file',
+    {
+      config: changing,
+      onError: discardRestOfBody,
+      schema: {
+        summary: 'Read the CSV or XLSX in the multipart field `file`, in place of the last one',
+        params: siteParams,
+        response: { 200: fileImportSchema },
+      },
+    },
+    async (request) => {
+      await permit(context, request, 'change');
+      try {
+        return await importFile(context, request.params.siteId, await readIncomingFile(request));
+      } catch (error) {
+        throw asRefusal(error);
+      }
+    },
+  );
 }
 
 function connectionRoutes(app: App, context: Context): void {

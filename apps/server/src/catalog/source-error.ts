@@ -1,4 +1,5 @@
 import { LIMITS, type SourceErrorCode } from '@live-chat/protocol';
+import { OutboundError } from '../outbound/guarded-fetch';
 import { CATALOG_LIMITS } from './limits';
 
 const count = (number: number): string => number.toLocaleString('en');
@@ -53,4 +54,10 @@ export function statusError(status: number): SourceError {
   return status === 401 || status === 403
     ? new SourceError('access_denied')
     : new SourceError('bad_status', String(status));
+}
+
+/** Nothing for an error that only the operator can make sense of. */
+export function knownFailure(error: unknown): SourceError | undefined {
+  if (error instanceof OutboundError) return new SourceError(error.code);
+  return error instanceof SourceError ? error : undefined;
 }

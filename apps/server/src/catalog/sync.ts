@@ -1,29 +1,39 @@
 import type { SourceKind } from '@live-chat/protocol';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { SourceRow } from '../db/tables/catalog';
 import { transact } from '../db/transaction';
 import { unseal } from '../identity/seal';
 import type { Enqueue } from '../jobs/job-queue';
-import { OutboundError } from '../outbound/guarded-fetch';
-import { HOUR_MS } from '../time';
+import { HOUR_MS, SECOND_MS } from '../time';
 import { replaceCatalog } from './snapshots';
-import { SourceError } from './source-error';
+import { knownFailure, SourceError } from './source-error';
 import type { Connection, SourceReader } from './source-reader';
 
 const MAX_SYNC_MS = HOUR_MS;
 const STORE_REFRESH_MS = 6 * HOUR_MS;
 const WEBSITE_REFRESH_MS = 24 * HOUR_MS;
+const BUSY_DELAY_MS = 5 * SECOND_MS;
+
+/** Further syncs wait in the job table, where they take no place from the chat's own jobs. */
+const running = pLimit(4);
 
 /** Loaded on first use, to keep their libraries out of the server's start. */
 const READERS: Partial<Record<SourceKind, () => Promise<SourceReader>>> = {
+  shopify: async () => (await import('../shopify/reader')).readShopify,
+  woocommerce: async () => (await import('./readers/woocommerce')).readWooCommerce,
+  website: async () => (await import('./crawl/website')).readWebsite,
   prestashop_feed: async () => (await import('./readers/prestashop-feed')).readPrestashopFeed,
 };
 
 /** Queues the sync of the source with this id. Give the id as `dedupeKey` too. */
 export function syncQueue(context: Context): Enqueue<string> {
-  return context.jobs.define('catalog.sync', (sourceId: string, { signal }) =>
-    syncSource(context, sourceId, signal),
+  const enqueue = context.jobs.define('catalog.sync', (id: string, { signal }): Promise<void> =>
+    running.activeCount + running.pendingCount < running.concurrency
+      ? running(syncSource, context, id, signal)
+      : transact(context.db, (tx) => enqueue(tx, id, { dedupeKey: id, delayMs: BUSY_DELAY_MS })),
   );
+  return enqueue;
 }
 
 /** A job of its own, since a sync that is asked for must not wait behind the scheduled one. */
@@ -76,9 +86,8 @@ async function readSource(
   } catch (err) {
     shutdown.throwIfAborted();
     if (deadline.aborted) return new SourceError('timeout');
-    if (err instanceof SourceError) return err;
-    if (err instanceof OutboundError) return new SourceError(err.code);
-    context.log.warn({ err, kind }, 'A source could not be read');
-    return new SourceError('sync_failed');
+    const failure = knownFailure(err);
+    if (!failure) context.log.warn({ err, kind }, 'A source could not be read');
+    return failure ?? new SourceError('sync_failed');
   }
 }

@@ -15,7 +15,7 @@ const MAX_PAUSE_SECONDS = 30;
 
 /** Asks a busy shop again, after the pause that it names. A signed address is made anew each time. */
 export async function fetchPatiently(
-  settings: Settings,
+  settings: Pick<Settings, 'allowPrivateUrls'>,
   address: () => URL,
   request: GuardedRequest,
 ): Promise<GuardedResponse> {

@@ -1,0 +1,4 @@
+import { serveStream } from '../worker-stream';
+import { crawl } from './crawl';
+
+serveStream(crawl);

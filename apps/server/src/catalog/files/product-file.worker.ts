@@ -1,0 +1,4 @@
+import { serveStream } from '../worker-stream';
+import { readProductFile } from './product-file';
+
+serveStream(readProductFile);
