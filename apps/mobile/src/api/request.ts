@@ -19,9 +19,9 @@ export async function request<Body>(config: AxiosRequestConfig): Promise<AxiosRe
 
 function rethrow(error: unknown): never {
   if (!axios.isAxiosError<{ error?: Partial<ErrorBody> } | null>(error)) throw error;
-  const { code, message = '', retryAfterMs } = error.response?.data?.error ?? {};
+  const { code, message = '', retryAfterMs, reason } = error.response?.data?.error ?? {};
   throw typeof code === 'string'
-    ? new ApiError(code, message, retryAfterMs)
+    ? new ApiError(code, message, retryAfterMs, reason)
     : new ServerUnreachable();
 }
 
