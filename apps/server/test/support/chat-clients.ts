@@ -117,11 +117,15 @@ export class VisitorPeer extends Peer {
   }
 }
 
-export async function newVisitorToken(api: ApiClient, site: Site): Promise<string> {
+export async function newVisitorToken(
+  api: ApiClient,
+  site: Site,
+  language = 'en-GB',
+): Promise<string> {
   const origin = `https://${site.domains[0]}`;
   const { visitorToken } = await api.call<{ visitorToken: string }>('POST', '/visitor/sessions', {
     headers: { origin },
-    body: { publicKey: site.publicKey, pageUrl: `${origin}/`, language: 'en-GB' },
+    body: { publicKey: site.publicKey, pageUrl: `${origin}/`, language },
   });
   return visitorToken;
 }
