@@ -24,7 +24,8 @@ interface OpenInvite extends InviteRow {
 
 /** Made from the id and the server's secret: the owner can see it again, and no table holds it. */
 function tokenOf({ signer }: Context, inviteId: string): string {
-  return signer.hash(`invite:${inviteId}`);
+  // Chat apps cut a final "-" or "_" off a link.
+  return signer.hash(`invite:${inviteId}`).replace(/[-_]/g, '');
 }
 
 function toInvite(context: Context, row: InviteRow, siteIds: string[]): Invite {

@@ -1,4 +1,4 @@
-import { PAID_PLAN_IDS, type Offer, type PaidPlanId } from '@live-chat/protocol';
+import { PAID_PLAN_IDS, PLANS, type Offer, type PaidPlanId } from '@live-chat/protocol';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
@@ -48,7 +48,7 @@ export function Offers({ offers, store }: Props): ReactElement {
 function PlanCard({ plan, offers, store }: Props & { plan: PaidPlanId }): ReactElement {
   const t = useStrings();
   const locale = useLocale();
-  const isCurrent = usePlan() === plan;
+  const isLarger = PLANS[plan].sites > PLANS[usePlan()].sites;
   const { order, isBusy } = store;
   const ordered = order !== 'restore' && order?.planId === plan ? order.period : null;
   const name = t(`shell.plans.${plan}`);
@@ -62,7 +62,7 @@ function PlanCard({ plan, offers, store }: Props & { plan: PaidPlanId }): ReactE
         return (
           <Button
             key={offer.period}
-            variant={offer.period === 'monthly' && !isCurrent ? 'primary' : 'outline'}
+            variant={offer.period === 'monthly' && isLarger ? 'primary' : 'outline'}
             label={label}
             aria-label={`${name}, ${label}`}
             busy={isBusy && ordered === offer.period}
