@@ -27,6 +27,8 @@ test('acceptance 12: Night shows in the preview at once, and in the live bubble 
   bubble,
   shop,
 }) => {
+  // On a phone the real panel fills the screen, and so has no corners or shadow.
+  await bubble.page.setViewportSize({ width: 1200, height: 800 });
   await page.getByRole('button', { name: /^Bubble Style/ }).click();
   const preview = page.getByTestId('preview-panel');
   const livePanel = bubble.page.getByRole('dialog');

@@ -26,7 +26,9 @@ async function openConversation(conversationId) {
   const { clients, registration } = globalThis;
   const tabs = await clients.matchAll({ type: 'window', includeUncontrolled: true });
   const tab = tabs.find(({ url }) => url.startsWith(registration.scope));
-  if (!tab) return clients.openWindow(`${registration.scope}inbox/${conversationId}`);
+  // A channel's notification belongs to no conversation.
+  const path = conversationId === 'channels' ? 'developer' : `inbox/${conversationId}`;
+  if (!tab) return clients.openWindow(registration.scope + path);
   tab.postMessage({ conversationId });
   return tab.focus();
 }

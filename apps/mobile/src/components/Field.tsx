@@ -27,7 +27,7 @@ export function Field({ label, hint, error, action, ...input }: FieldProps): Rea
           aria-invalid={isInvalid}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.faintText}
-          style={[styles.input, isInvalid && styles.invalid]}
+          style={[styles.input, input.multiline && styles.tall, isInvalid && styles.invalid]}
           {...input}
         />
         {action}
@@ -62,5 +62,6 @@ const useStyles = makeStyles(({ colors, fonts, radius, size, space, typeScale })
     fontFamily: fonts.regular,
     fontSize: typeScale.body.fontSize,
   },
+  tall: { minHeight: 2.5 * size.control, paddingVertical: space.md, textAlignVertical: 'top' },
   invalid: { borderColor: colors.errorText },
 }));

@@ -7,6 +7,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
+import { useDeviceLocaleReport } from '../hooks/usePreferences';
 import { SidebarContext, type SidebarControl } from '../hooks/useSidebar';
 import { useVisitorAlerts } from '../notifications/useVisitorAlerts';
 import { useTheme } from '../theme';
@@ -34,14 +35,15 @@ export function SignedInApp(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={runWaitingNavigation}
     >
-      <VisitorAlerts />
+      <BackgroundWork />
       <SidebarNavigator />
     </NavigationContainer>
   );
 }
 
 /** A component of its own, so that what it watches does not redraw the navigators. */
-function VisitorAlerts(): null {
+function BackgroundWork(): null {
+  useDeviceLocaleReport();
   useVisitorAlerts();
   return null;
 }

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
-import { openConversation } from '../../src/navigation/actions';
+import { openAccountPage, openConversation } from '../../src/navigation/actions';
 import { useOpenConversationId } from '../../src/navigation/useOpenConversationId';
 import { useVisitorAlerts } from '../../src/notifications/useVisitorAlerts';
 import { renderSignedIn } from '../support/render';
@@ -183,4 +183,16 @@ test('signing out clears the badge and the notifications, and raises no more', a
   expect(bodies()).toEqual(['before']);
   expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('Ana/1');
+});
+
+test("a channel's entry raises a notification, whose tap opens Developer", async () => {
+  const { wire } = await start();
+  const alert = { entryId: 'e1', channelId: 'c1', channelName: 'Orders', preview: 'Order 12' };
+  await act(async () => wire.receive('channel:entry', alert));
+  await waitFor(() => expect(bodies()).toEqual(['Order 12']));
+
+  const [[onTap]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+  onTap({ notification: { request: requests()[0] } });
+  expect(openAccountPage).toHaveBeenCalledWith('Developer');
+  expect(openConversation).not.toHaveBeenCalled();
 });

@@ -37,6 +37,7 @@ export const sitesStrings = defineStrings({
     deleteDetail:
       'Its conversations, files, products and stats are erased, and its bubble disappears. This cannot be undone.',
     deleteForGood: 'Delete for good',
+    stepByStep: 'Step by step',
     downloadModule: 'Download the module',
     platforms: {
       shopify: {
@@ -142,6 +143,7 @@ export const sitesStrings = defineStrings({
     deleteDetail:
       'Ses conversations, fichiers, produits et statistiques seront effacés, et sa bulle disparaîtra. C’est irréversible.',
     deleteForGood: 'Supprimer définitivement',
+    stepByStep: 'Pas à pas',
     downloadModule: 'Télécharger le module',
     platforms: {
       shopify: {
@@ -251,6 +253,7 @@ export const sitesStrings = defineStrings({
     deleteDetail:
       'Se borrarán sus conversaciones, archivos, productos y estadísticas, y su burbuja desaparecerá. No se puede deshacer.',
     deleteForGood: 'Eliminar para siempre',
+    stepByStep: 'Paso a paso',
     downloadModule: 'Descargar el módulo',
     platforms: {
       shopify: {
@@ -358,6 +361,7 @@ export const sitesStrings = defineStrings({
     deleteDetail:
       'Ihre Gespräche, Dateien, Produkte und Statistiken werden gelöscht, und die Chatblase verschwindet. Das lässt sich nicht rückgängig machen.',
     deleteForGood: 'Endgültig löschen',
+    stepByStep: 'Schritt für Schritt',
     downloadModule: 'Modul herunterladen',
     platforms: {
       shopify: {
@@ -464,6 +468,7 @@ export const sitesStrings = defineStrings({
     deleteDetail:
       'Conversazioni, file, prodotti e statistiche verranno cancellati e la bolla sparirà. Non si può annullare.',
     deleteForGood: 'Elimina per sempre',
+    stepByStep: 'Passo dopo passo',
     downloadModule: 'Scarica il modulo',
     platforms: {
       shopify: {
@@ -569,6 +574,7 @@ export const sitesStrings = defineStrings({
     deleteDetail:
       'As conversas, ficheiros, produtos e estatísticas serão apagados e o balão desaparecerá. Não é possível anular.',
     deleteForGood: 'Eliminar de vez',
+    stepByStep: 'Passo a passo',
     downloadModule: 'Transferir o módulo',
     platforms: {
       shopify: {

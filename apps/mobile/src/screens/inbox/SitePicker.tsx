@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
+import { ChoiceRow } from '../../components/ChoiceRow';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -13,9 +14,11 @@ interface Props {
   /** Unset for all sites. */
   siteId?: string;
   onPick: (siteId?: string) => void;
+  /** The share of its row that a long name may take. */
+  maxWidth?: `${number}%`;
 }
 
-export function SitePicker({ siteId, onPick }: Props): ReactElement {
+export function SitePicker({ siteId, onPick, maxWidth = '30%' }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -31,7 +34,7 @@ export function SitePicker({ siteId, onPick }: Props): ReactElement {
         aria-label={name ? t('inbox.site.chosen', { name }) : t('inbox.site.label')}
         aria-expanded={isOpen}
         onPress={() => setOpen(true)}
-        style={({ pressed }) => [styles.opener, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.opener, { maxWidth }, pressed && styles.pressed]}
       >
         <Text
           variant="small"
@@ -73,32 +76,20 @@ interface ChoiceProps {
 
 function SiteChoice({ siteId, name, isChosen, onPress }: ChoiceProps): ReactElement {
   const t = useStrings();
-  const styles = useStyles();
-  const { colors } = useTheme();
   const { unread } = useFilterCounts(siteId);
   return (
-    <Pressable
-      role="radio"
-      aria-checked={isChosen}
-      onPress={onPress}
-      style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
-    >
-      <View style={styles.tick}>{isChosen && <Icon name="check" color={colors.text} />}</View>
-      <Text weight={isChosen ? 'semibold' : 'regular'} style={styles.choiceName}>
-        {name}
-      </Text>
+    <ChoiceRow label={name} isChosen={isChosen} onPress={onPress}>
       {unread > 0 && (
         <Text variant="small" tone="accent">
           {t('inbox.site.unread', { count: unread })}
         </Text>
       )}
-    </Pressable>
+    </ChoiceRow>
   );
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
   opener: {
-    maxWidth: '30%',
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,8 +99,5 @@ const useStyles = makeStyles(({ size, space }) => ({
     outlineOffset: -2,
   },
   openerText: { flexShrink: 1 },
-  choice: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  tick: { width: space.xl },
-  choiceName: { flex: 1 },
   pressed: { opacity: 0.6 },
 }));

@@ -3,14 +3,12 @@ import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useStrings } from '../../i18n';
 import { ALERT_SWITCHES, useAlertSwitches } from '../../notifications/alert-switches';
-import { PermissionBanner } from '../inbox/PermissionBanner';
 
 export function NotificationsCard(): ReactElement {
   const t = useStrings();
   const switches = useAlertSwitches();
   return (
     <Section title={t('settings.notifications')} detail={t('settings.notificationsDetail')}>
-      <PermissionBanner />
       {ALERT_SWITCHES.map((name) => (
         <SwitchRow
           key={name}

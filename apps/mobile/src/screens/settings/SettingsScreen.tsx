@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { useStrings } from '../../i18n';
 import { closeAccountPage } from '../../navigation/actions';
+import { PermissionBanner } from '../inbox/PermissionBanner';
 import { SignOutSheet } from '../sign-in/SignOutSheet';
 import { LanguageCard } from './LanguageCard';
 import { NotificationsCard } from './NotificationsCard';
@@ -15,7 +16,7 @@ export function SettingsScreen(): ReactElement {
   const { email } = useSignedInUser();
   const [isSigningOut, setSigningOut] = useState(false);
   return (
-    <Page title={t('settings.title')} onBack={closeAccountPage}>
+    <Page title={t('settings.title')} onBack={closeAccountPage} banner={<PermissionBanner />}>
       <LanguageCard />
       <ThemeCard />
       <NotificationsCard />

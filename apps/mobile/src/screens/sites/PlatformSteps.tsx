@@ -23,6 +23,9 @@ export function PlatformSteps({ snippet }: { snippet: string }): ReactElement {
   const nameOf = (platform: Platform): string => t(`sites.platforms.${platform}.name`);
   return (
     <View>
+      <Text variant="label" tone="secondary">
+        {t('sites.stepByStep')}
+      </Text>
       {PLATFORMS.map((platform) => (
         <LinkRow key={platform} label={nameOf(platform)} onPress={() => setOpen(platform)} />
       ))}

@@ -38,7 +38,7 @@ export function StatsScreen(): ReactElement {
             onChoose={setDays}
           />
         </View>
-        {hasSeveral && <SitePicker siteId={site?.id} onPick={setPickedId} />}
+        {hasSeveral && <SitePicker siteId={site?.id} onPick={setPickedId} maxWidth="45%" />}
       </View>
       <Fetched query={stats}>
         {(figures) => (
