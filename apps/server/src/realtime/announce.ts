@@ -5,7 +5,7 @@ import type { Namespaces } from './namespaces';
 import { siteRoom, userRoom, visitorRoom } from './rooms';
 
 /** Tells both sides what a commit did: entries in the order of their revisions, then the rest. */
-export function announceCommit({ team, visitors }: Namespaces, draft: Draft): void {
+export function announceCommit({ team, visitors, announced }: Namespaces, draft: Draft): void {
   const conversation = draft.current;
   if (!conversation) return;
   const toTeam = team.to(siteRoom(conversation.siteId));
@@ -24,11 +24,12 @@ export function announceCommit({ team, visitors }: Namespaces, draft: Draft): vo
     toTeam.emit('seen', seen);
     toVisitor.emit('seen', seen);
   }
+  announced.emit('commit', draft);
 }
 
 /** Nobody is shown their own typing, on any of their devices. */
 export function announceTyping(
-  { team, visitors }: Namespaces,
+  { team, visitors, announced }: Namespaces,
   siteId: string,
   event: TypingEvent,
 ): void {
@@ -38,4 +39,5 @@ export function announceTyping(
   visitors
     .to(visitorRoom(event.conversationId))
     .emit('typing', { ...event, memberId: null, memberName: null });
+  announced.emit('typing', event);
 }

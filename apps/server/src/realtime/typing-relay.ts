@@ -7,6 +7,8 @@ interface Typist extends Pick<TypingEvent, 'sender' | 'memberId' | 'memberName'>
   maySee(siteId: string): boolean;
 }
 
+export const VISITOR_TYPIST = { sender: 'visitor', memberId: null, memberName: null } as const;
+
 /** Passes one socket's typing on, and ends it when the socket leaves. Nothing is stored. */
 export class TypingRelay {
   /** The site of each conversation in which this socket is shown typing. */

@@ -14,7 +14,7 @@ import type { Namespaces } from './namespaces';
 import { visitorRoom } from './rooms';
 import { seenSchema, typingSchema } from './signals';
 import { createThrottle } from './throttle';
-import { TypingRelay } from './typing-relay';
+import { TypingRelay, VISITOR_TYPIST } from './typing-relay';
 
 const optionalAddressSchema = z.object({ conversationId: idSchema.nullish() });
 
@@ -44,9 +44,7 @@ export function serveVisitors(
     const { visitorId } = socket.data;
     const own = (input: unknown): string => ownConversation(visitorId, input);
     const relay = new TypingRelay(context.db, namespaces, {
-      sender: 'visitor',
-      memberId: null,
-      memberName: null,
+      ...VISITOR_TYPIST,
       maySee: () => true,
     });
     void socket.join(visitorRoom(visitorId));

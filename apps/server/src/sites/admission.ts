@@ -5,7 +5,7 @@ import type { SiteRow } from '../db/tables/sites';
 
 interface Visit {
   publicKey: string;
-  /** The request's `Origin` header. */
+  /** The request's `Origin` header, or `app://` and an app's identifier. */
   origin: string | undefined;
   trialToken?: string;
 }
@@ -36,7 +36,7 @@ export async function admitBubble(
   const isOnListedDomain =
     origin !== undefined && origin !== 'null' && isListed(origin, domainsOf(site));
   if (!isTrial && !isOnListedDomain) {
-    throw new ApiError('origin_not_listed', "This page's domain is not listed for the site");
+    throw new ApiError('origin_not_listed', 'This domain or app is not listed for the site');
   }
   requireWritable(await siteStanding(db, site.id, now()));
   return { site, isTrial };

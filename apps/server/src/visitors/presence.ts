@@ -8,33 +8,42 @@ import { isoAfter, SECOND_MS } from '../time';
 const HEARTBEAT_MS = 5 * SECOND_MS;
 const PRESUMED_DEAD_MS = 4 * HEARTBEAT_MS;
 
+const POLL_SUFFIX = ':poll';
+
+/** Whether one of a visitor's `nodeIds` stands for long polls, which a commit has to wake. */
+export const isPolling = (mark: string): boolean => mark.endsWith(POLL_SUFFIX);
+
+/** A node leaves one mark on a visitor whom it holds: its id, with a suffix if they poll. */
 function presenceOnNode(
   visitorId: string,
   nodeId: string,
-  isThere: boolean,
+  mark: string | undefined,
   at?: string,
 ): Change<void> {
   return {
     conversationId: visitorId,
     apply(draft) {
       const { nodeIds, details } = draft.visitor;
-      if (nodeIds.includes(nodeId) === isThere) return;
+      const old = nodeIds.find((id) => id.startsWith(nodeId));
+      if (old === mark) return;
+      const others = nodeIds.filter((id) => id !== old);
       const moment = at ?? draft.now;
       draft.updateVisitor(
         { lastSeenAt: moment > details.lastSeenAt ? moment : details.lastSeenAt },
-        isThere ? [...nodeIds, nodeId] : nodeIds.filter((id) => id !== nodeId),
+        mark ? [...others, mark] : others,
       );
     },
   };
 }
 
 /**
- * A visitor is online while any node holds a socket of theirs. Each node counts its own, records
- * a visitor's first and last, and clears the records of nodes whose heartbeat has stopped.
+ * A visitor is online while any node holds a socket or a long poll of theirs. Each node counts its
+ * own, records a visitor's first and last, and clears the records of nodes whose heartbeat stopped.
  */
 export class Presence {
   private readonly nodeId = randomUUID();
   private readonly socketCounts = new Map<string, number>();
+  private readonly polling = new Set<string>();
   /** Visitors whose record could not be written, to try again at the next heartbeat. */
   private readonly unrecorded = new Set<string>();
   private timer?: NodeJS.Timeout;
@@ -63,7 +72,7 @@ export class Presence {
   arrive(visitorId: string): void {
     const count = this.socketCounts.get(visitorId) ?? 0;
     this.socketCounts.set(visitorId, count + 1);
-    if (count === 0) this.record(visitorId);
+    if (count === 0) void this.record(visitorId);
   }
 
   leave(visitorId: string): void {
@@ -72,14 +81,29 @@ export class Presence {
       this.socketCounts.set(visitorId, count - 1);
     } else {
       this.socketCounts.delete(visitorId);
-      this.record(visitorId);
+      void this.record(visitorId);
     }
   }
 
-  private record(visitorId: string): void {
+  startPolling(visitorId: string): Promise<void> {
+    this.polling.add(visitorId);
+    return this.record(visitorId);
+  }
+
+  stopPolling(visitorId: string): void {
+    this.polling.delete(visitorId);
+    void this.record(visitorId);
+  }
+
+  private markOf(visitorId: string): string | undefined {
+    if (this.polling.has(visitorId)) return this.nodeId + POLL_SUFFIX;
+    return this.socketCounts.has(visitorId) ? this.nodeId : undefined;
+  }
+
+  private record(visitorId: string): Promise<void> {
     this.unrecorded.delete(visitorId);
-    this.writer
-      .write(presenceOnNode(visitorId, this.nodeId, this.socketCounts.has(visitorId)))
+    return this.writer
+      .write(presenceOnNode(visitorId, this.nodeId, this.markOf(visitorId)))
       .catch((error: unknown) => {
         if (!isRefusal(error)) this.unrecorded.add(visitorId);
       });
@@ -96,9 +120,10 @@ export class Presence {
     if (own.numUpdatedRows === 0n) {
       // This node is new, or stalled for so long that another cleared its visitors.
       await db.insertInto('nodes').values({ id: this.nodeId, aliveAt }).execute();
-      for (const visitorId of this.socketCounts.keys()) this.unrecorded.add(visitorId);
+      for (const visitorId of [...this.socketCounts.keys(), ...this.polling])
+        this.unrecorded.add(visitorId);
     }
-    for (const visitorId of [...this.unrecorded]) this.record(visitorId);
+    for (const visitorId of [...this.unrecorded]) void this.record(visitorId);
 
     // A SQLite folder has one server, so there every other node is dead already.
     let dead = db.selectFrom('nodes').selectAll().where('id', '!=', this.nodeId);
@@ -116,7 +141,7 @@ export class Presence {
       .where('nodeIds', 'like', `%${nodeId}%`)
       .execute();
     await this.writer.writeAll(
-      visitors.map(({ id }) => presenceOnNode(id, nodeId, false, aliveAt)),
+      visitors.map(({ id }) => presenceOnNode(id, nodeId, undefined, aliveAt)),
     );
     await db.deleteFrom('nodes').where('id', '=', nodeId).execute();
   }

@@ -4,7 +4,7 @@ import type { VisitorRow } from '../db/tables/chat';
 export interface StoredVisitor {
   siteId: string;
   details: Visitor;
-  /** The server nodes that hold a socket of this visitor. */
+  /** The server nodes that hold a socket or a long poll of this visitor. */
   nodeIds: string[];
 }
 
