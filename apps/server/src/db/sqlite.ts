@@ -1,11 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import {
   SqliteAdapter,
-  SqliteDialect,
+  SqliteDriver,
+  SqliteIntrospector,
   SqliteQueryCompiler,
+  type DatabaseConnection,
   type Dialect,
-  type DialectAdapter,
-  type QueryCompiler,
   type SelectModifierNode,
   type SqliteDatabase,
 } from 'kysely';
@@ -27,13 +27,14 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-class PortableSqliteDialect extends SqliteDialect {
-  override createQueryCompiler(): QueryCompiler {
-    return new LockFreeCompiler();
+/** On a full disk SQLite rolls back by itself. Doing so again would fail, and hide the cause. */
+class RollBackOnceDriver extends SqliteDriver {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database: reusingStatements(database) });
   }
 
-  override createAdapter(): DialectAdapter {
-    return new AtomicMigrationAdapter();
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -56,7 +57,12 @@ export function sqliteDialect(path: string): Dialect {
   // Neither weakens that: they keep scratch data off the disk, and fold the log in less often.
   database.pragma('temp_store = MEMORY');
   database.pragma('wal_autocheckpoint = 8000');
-  return new PortableSqliteDialect({ database: reusingStatements(database) });
+  return {
+    createDriver: () => new RollBackOnceDriver(database),
+    createQueryCompiler: () => new LockFreeCompiler(),
+    createAdapter: () => new AtomicMigrationAdapter(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
 }
 
 /** Writes one moment of a database, which may be in use, to a new file. */
