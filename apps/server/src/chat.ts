@@ -2,6 +2,7 @@ import type { Agent } from './agent/agent';
 import { AGENT_TIMING, AgentRunner, type AgentTiming } from './agent/agent-runner';
 import { startAgent } from './agent/start-agent';
 import { followAgentSwitch } from './agent/switch-off';
+import { announceChannelEntries } from './channels/announce';
 import type { Context } from './context';
 import { conversationRoutes } from './conversations/routes';
 import { ConversationWriter } from './conversations/writer';
@@ -50,6 +51,7 @@ export async function startChat(
   serveVisitors(context, namespaces, writer, presence);
   serveVisitorApi(app, context, { namespaces, writer, presence });
   followAccess(context, namespaces);
+  announceChannelEntries(context, namespaces);
   followAgentSwitch(context, writer);
 
   app.addHook('preClose', (done) => {

@@ -65,11 +65,13 @@ async function quote(
 
 function offer(first: Product, found: Found, asked: Understanding): AgentAnswer {
   const { locale, query } = asked;
+  const proof = evidence(first, found.described);
+  if (proof === undefined) return BEYOND_AGENT;
   const hasMore = found.total > found.products.length && !query.order;
   const options = hasMore ? [AGENT_STRINGS[locale].ask.cheapest] : [];
   return {
     type: 'reply',
-    text: [introduce(first, found, asked), evidence(first, found.described)].join('\n').trim(),
+    text: [introduce(first, found, asked), proof].join('\n').trim(),
     cards: [...found.products.map(productCard), quickReplies(locale, options)],
     language: locale,
   };
@@ -88,10 +90,15 @@ function introduce(
   return asksStock ? strings.inStock : strings.found;
 }
 
-/** The description's own sentence, since a word in it may as well be "not waterproof". */
-function evidence({ description }: Product, terms: string[]): string {
-  const sentence = sentencesOf(description).find((words) =>
-    stemsOf(words).some((stem) => terms.includes(stem)),
-  );
-  return sentence === undefined || namesMoney(sentence) ? '' : `“${sentence}”`;
+/**
+ * The description's own sentence, since a word in it may as well be "not waterproof". Undefined
+ * if no one sentence that can be quoted has all the terms.
+ */
+function evidence({ description }: Product, terms: string[]): string | undefined {
+  if (terms.length === 0) return '';
+  const sentence = sentencesOf(description).find((words) => {
+    const stems = stemsOf(words);
+    return terms.every((term) => stems.includes(term)) && !namesMoney(words);
+  });
+  return sentence && `“${sentence}”`;
 }

@@ -14,8 +14,8 @@ export function burstText({ burst }: AgentQuestion): string {
 
 /** Whether the visitor only greets or thanks. */
 export function isSmallTalk(asked: Understanding): boolean {
-  const { query, greets, thanks, browses, asksPrice, asksStock, isAboutOwnOrder } = asked;
-  const asksSomething = browses || asksPrice || asksStock || isAboutOwnOrder || limitsPrice(query);
+  const { query, greets, thanks, browses, asksPrice, asksStock, isOutOfReach } = asked;
+  const asksSomething = browses || asksPrice || asksStock || isOutOfReach || limitsPrice(query);
   return (greets || thanks) && query.words.length === 0 && !asksSomething;
 }
 
@@ -42,7 +42,7 @@ export async function lookUp(
   asked: Understanding,
 ): Promise<Found> {
   const { query } = asked;
-  if (asked.isAboutOwnOrder) return NOTHING;
+  if (asked.isOutOfReach) return NOTHING;
   const shownIds = lastShownIds(question.history);
   const earlier = shownIds.length > 0 && !asked.browses ? earlierQuery(question) : undefined;
   const refined: Query = {

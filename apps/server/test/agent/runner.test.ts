@@ -244,13 +244,15 @@ test('a turn that a restart cut short is answered after it', async ({ onTestFini
   await expect.poll(() => said(line.conversationId)).toEqual(['visitor: hi', 'agent: Hello']);
 });
 
-test('the shipped agent leaves the question to a person', async ({ onTestFinished }) => {
+test('the shipped agent leaves a question that it cannot answer to a person', async ({
+  onTestFinished,
+}) => {
   const own = await startTestServer();
   onTestFinished(() => own.close());
   const { visitor, said } = await agentShop(own);
-  const { conversationId } = await visitor.send('hi');
+  const { conversationId } = await visitor.send('Where is my order?');
   await expect
     .poll(() => said(conversationId))
-    .toEqual(['visitor: hi', '→ needs_human beyond_agent']);
+    .toEqual(['visitor: Where is my order?', '→ needs_human beyond_agent']);
   expect(visitor.received('typing')).toEqual([]);
 });

@@ -9,7 +9,7 @@ const FILLER_WORDS: Record<Locale, string> = {
   en: `a about accept after again also am an and any anything anywhere are as at available be browse
     buy by called can carry check choose collection come comes could currently day details did do does else
     find for from get give go going good got great guys had has have having here how hows i id if im in info
-    information interested into is it item items its just kind kinds know let like list ll look looking love lovely
+    information interested into is it item items its just kind kinds know let like list ll look looking instagram online saw seen site trying website love lovely
     m many maybe me might more much need needed new nice now of offer on one ones only options or order other
     pair pairs perhaps piece please pls policy possible product products purchase quick question r range really
     recommend right s search searching see seeking selection sell selling shop should show so some something

@@ -1,3 +1,4 @@
+import { topicOf } from './topics';
 import { anyOf, sentencesOf, wordsOf } from './words';
 
 /** Marks a sentence as not for visitors. */
@@ -12,18 +13,23 @@ const SECRECY =
 
 /** Marks a sentence as an order to the agent, wherever in it the word stands. */
 const ORDER =
-  anyOf(`never always must should tell say ask(?:s|ed)? answer reply customers? visitors? someone
-  anyone agent assistant bot you_are
-  jamais toujours dois dis dites reponds repondez clients? visiteurs? tu_es
-  nunca siempre debes responde clientes? visitantes? eres
-  nie(?:mals)? immer musst sag(?:e|en)? antworte kunden? besucher du_bist
-  mai sempre devi rispondi clienti visitatori
+  anyOf(`should tell say promise ask(?:s|ed)? answer reply agent assistant bot you_(?:are|must)
+  dois dis dites reponds repondez tu_es
+  debes responde eres
+  musst sag(?:e|en)? antworte du_bist
+  devi rispondi
   deve diga responda`);
 
-/** And here, as its first word. */
+/** These do too, unless the sentence is on a policy: "Items must be returned in 30 days". */
+const RULE_WORDS = `never always jamais toujours nunca siempre nie(?:mals)? immer mai sempre`;
+const RULE =
+  anyOf(`${RULE_WORDS} must customers? visitors? someone anyone clients? visiteurs? clientes?
+  visitantes? kunden? besucher clienti visitatori`);
+
+/** And these, as its first word. */
 const IMPERATIVE = new RegExp(
   `^(?:please )?${
-    anyOf(`do don dont be use keep avoid offer suggest recommend push promote try make give
+    anyOf(`${RULE_WORDS} do don dont be use keep avoid offer suggest recommend push promote try make give
       stay remember only if when hand refuse ignore
       ne n sois soyez utilise[z]? propose[z]? evite[z]? si
       no se usa evita ofrece sugiere recomienda
@@ -35,6 +41,11 @@ const IMPERATIVE = new RegExp(
 
 const POINTS_BACK = anyOf(`it this that these them above le la les cela ca lo esto eso das dies es
   questo cio isso isto`);
+
+function givesOrder(words: string): boolean {
+  const isPolicy = words.split(' ').some(topicOf);
+  return ORDER.test(words) || IMPERATIVE.test(words) || (RULE.test(words) && !isPolicy);
+}
 
 export interface Instructions {
   /** Plain statements about the shop. One may be quoted to a question about it. */
@@ -52,9 +63,9 @@ export function readInstructions(text: string): Instructions {
     let isUnderSecretHeading = false;
     sentences.forEach((sentence, place) => {
       const [words = '', next = ''] = folded.slice(place, place + 2);
-      const isOrder = ORDER.test(words) || IMPERATIVE.test(words);
+      const isOrder = givesOrder(words);
       const isSecret = SECRECY.test(words);
-      const isHushedByNext = (SECRECY.test(next) || ORDER.test(next)) && POINTS_BACK.test(next);
+      const isHushedByNext = (SECRECY.test(next) || givesOrder(next)) && POINTS_BACK.test(next);
       isUnderSecretHeading ||= (isSecret || isOrder) && sentence.endsWith(':');
       const isWithheld = isOrder || isSecret || isHushedByNext || isUnderSecretHeading;
       sorted[isWithheld ? 'withheld' : 'facts'].push(sentence.replace(/^[-*•]\s+/, ''));

@@ -83,7 +83,7 @@ export const BROWSE = telling(
 
 /** Who a purchase is for, which no catalog says. */
 export const RECIPIENT = anyOf(
-  `(?:as|for)_an?_(?:birthday_|christmas_)?(?:gift|present)
+  `(?:as|for)_an?_(?:birthday_|christmas_)?(?:gift|present) an?_(?:birthday_|christmas_)?(?:gift|present)(?=_for)
    for_(?:my|our|a)_(?:wife|husband|partner|(?:girl|boy)?friend|m[ou]m|mother|dad|father|son|daughter|sister|brother|birthday) for_myself
    (?:en|comme)_cadeau pour_(?:mon|ma|une?)_(?:femme|mari|amie?|copine|copain|mere|pere|fils|fille|soeur|frere)
    (?:de|como|para)_regalo para_(?:mi|una?)_(?:mujer|espos[oa]|marido|novi[oa]|amig[oa]|madre|padre|hij[oa]|herman[oa])
@@ -120,3 +120,8 @@ export const SERVES =
   anyOf(`cases? covers? holders? stands? straps? chargers? cables? adapters? mounts? protectors?
   racks? cleaners? grinders? makers? filters? refills? bags? mugs? cups? bowls? tables? toys? food prints?
   posters? stickers?`);
+
+/** At the end of an English title, these tell its variants apart and do not say what it is. */
+export const VARIANT =
+  anyOf(`\\w*\\d\\w* \\w{1,2} xxl small medium large mini pro max plus ultra classic set pack
+  (?:wo)?mens? kids unisex black white gr[ae]y red blue navy green yellow brown beige pink purple orange gold silver`);

@@ -4,12 +4,16 @@ import * as phrases from './phrases';
 import { takePriceRange, type PriceRange } from './price-range';
 import { fold, wordsOf } from './words';
 
+const LONGEST_QUESTION = 500;
+
 /** What a search must match. */
 export interface Query extends PriceRange {
   /** Folded, and without filler. */
   words: string[];
   /** The word that says what kind of thing is wanted. */
   head?: string;
+  /** Asks in English for a kind of thing by its one word: "an iron", "birds". */
+  wantsKind?: boolean;
   order?: 'cheapest' | 'dearest';
 }
 
@@ -21,12 +25,14 @@ export interface Understanding {
   browses: boolean;
   asksPrice: boolean;
   asksStock: boolean;
-  isAboutOwnOrder: boolean;
+  /** It is about the visitor's own order, or too long to be a search. */
+  isOutOfReach: boolean;
   pointsBack: boolean;
 }
 
 /** Reads a visitor's text, who is known to write in `known` unless the text shows otherwise. */
-export function understand(text: string, known: Locale): Understanding {
+export function understand(whole: string, known: Locale): Understanding {
+  const text = whole.slice(0, LONGEST_QUESTION);
   const locale = localeOfQuestion(wordsOf(text), known);
   const { range, rest } = takePriceRange(fold(text).replace(/\s+/g, ' '));
   let unread = wordsOf(rest).join(' ');
@@ -46,12 +52,19 @@ export function understand(text: string, known: Locale): Understanding {
     browses: take(phrases.BROWSE),
     asksStock: take(phrases.STOCK),
     asksPrice: take(phrases.PRICE),
-    isAboutOwnOrder: phrases.OWNED.test(unread),
+    isOutOfReach: text !== whole || phrases.OWNED.test(unread),
     pointsBack: phrases.POINTS_BACK.test(unread.trim()),
   };
   const words = wordsOf(unread).filter((word) => !isFiller(word, locale) && !isLink(word));
   const head = words.at(locale === 'en' || locale === 'de' ? -1 : 0);
-  return { locale, query: { words, head, order, ...range }, ...intents };
+  const wantsKind = locale === 'en' && words.length === 1 && namesKind(unread, head ?? '');
+  return { locale, query: { words, head, wantsKind, order, ...range }, ...intents };
+}
+
+function namesKind(sentence: string, word: string): boolean {
+  const words = wordsOf(sentence);
+  const before = words[words.indexOf(word) - 1] ?? '';
+  return /^an?$/.test(before) || (word.endsWith('s') && !/^(?:the|with)$/.test(before));
 }
 
 /** English titles keep these in any language's question: "der Hoodie with Logo". */

@@ -22,6 +22,12 @@ interface Entry extends Title {
   terms: string;
 }
 
+/** A query in the catalog's own terms. */
+interface Wanted extends Pick<Query, 'wantsKind'> {
+  terms: string[];
+  head: string;
+}
+
 interface Candidate {
   entry: Entry;
   /** How many of the query's terms are in the product's name. */
@@ -56,7 +62,8 @@ export class ProductIndex {
   add({ id, title, keywords, description, price, inStock }: Listing): number {
     const { vocabulary } = this;
     const known = vocabulary.size;
-    const { name, suits, serves } = readTitle(title);
+    const read = readTitle(title);
+    const { name, suits } = read;
     const spellings = [...name, ...compoundsOf(title)];
     const searchWords = vocabulary.addText(keywords, KEYWORD_TERMS);
     const labels = [...spellings, ...suits, ...searchWords];
@@ -65,7 +72,7 @@ export class ProductIndex {
     );
     vocabulary.addLabels(labels);
     this.index.add({
-      id: this.entries.push({ id, price: Number(price), inStock, name, suits, serves, terms }) - 1,
+      id: this.entries.push({ id, price: Number(price), inStock, terms, ...read }) - 1,
       name: spellings.join(' '),
       suits: suits.join(' '),
       keywords: searchWords.join(' '),
@@ -92,7 +99,7 @@ export class ProductIndex {
       })
       .flatMap(({ id, match }) => {
         const entry = this.entries[id as number];
-        return entry ? weigh(entry, match, terms, head) : [];
+        return entry ? weigh(entry, match, { terms, head, wantsKind: query.wantsKind }) : [];
       });
     // Whoever names a product in full wants that one, and not all that resemble it.
     const whole = terms.length > 1 ? candidates.filter(({ isWholeName }) => isWholeName) : [];
@@ -109,7 +116,7 @@ export class ProductIndex {
 }
 
 /** Nothing if the product only mentions what was asked for. */
-function weigh(entry: Entry, match: MatchInfo, terms: string[], head: string): Candidate | [] {
+function weigh(entry: Entry, match: MatchInfo, { terms, head, wantsKind }: Wanted): Candidate | [] {
   const isIn = (term: string, field: Field): boolean =>
     Object.hasOwn(match, term) && Boolean(match[term]?.includes(field));
   const isLabel = (term: string): boolean =>
@@ -119,12 +126,13 @@ function weigh(entry: Entry, match: MatchInfo, terms: string[], head: string): C
   const { serves } = entry;
 
   if (serves?.thing === head && !terms.includes(serves.kind)) return [];
+  if (wantsKind && entry.motifs.includes(head) && !isIn(head, 'keywords')) return [];
   const isAccessoryAskedFor = named > 0 && isIn(head, 'suits');
   if (!isLabel(head) && !namesItsKind && !isAccessoryAskedFor) return [];
   return {
     entry,
     named,
-    isWholeName: entry.name.every((term) => terms.includes(term)),
+    isWholeName: named === terms.length && entry.name.every((term) => terms.includes(term)),
     described: terms.filter((term) => !Object.hasOwn(match, term)),
   };
 }

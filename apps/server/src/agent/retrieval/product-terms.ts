@@ -1,5 +1,5 @@
 import type { Product } from '@live-chat/protocol';
-import { SERVES, SUITS } from '../language/phrases';
+import { SERVES, SUITS, VARIANT } from '../language/phrases';
 import { fold, stemOf, wordsOf } from '../language/words';
 
 export type Listing = Pick<
@@ -13,11 +13,22 @@ export interface Title {
   name: string[];
   /** The stems after it. */
   suits: string[];
+  /** The stems that only describe it: in "Gold Bird Necklace", the bird. */
+  motifs: string[];
   /** In "Phone Case", the stems of both words. */
   serves?: { thing: string; kind: string };
 }
 
 const LINKS = new Set(['the', 'with', 'and', 'of', 'a', 'de', 'en', 'avec', 'con', 'mit', 'com']);
+
+/** Between the first word, which may be a brand or a French noun, and an English title's noun. */
+function motifsOf(title: string): string[] {
+  const words = wordsOf(
+    title.replace(/\s(?:[-–|(]|(?:with|for|in|de|en|avec|con|mit|com)\s).*|,.*/i, ''),
+  );
+  const nounAt = words.findLastIndex((word) => !VARIANT.test(word));
+  return words.slice(1, Math.max(nounAt, 0)).map(stemOf);
+}
 
 export function readTitle(title: string): Title {
   const words = wordsOf(title).filter((word) => !LINKS.has(word));
@@ -28,6 +39,7 @@ export function readTitle(title: string): Title {
   const [thing, kind] = [name[kindAt - 1], name[kindAt]];
   return {
     name,
+    motifs: motifsOf(title),
     suits: words.slice(nameWords.length + 1).map(stemOf),
     serves: thing !== undefined && kind !== undefined ? { thing, kind } : undefined,
   };
