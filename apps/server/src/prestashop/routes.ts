@@ -19,8 +19,8 @@ const requestSchema = z.object({
   language: z.string().max(35),
   name: textSchema.trim().min(1).max(255),
   feedUrl: webAddressSchema.refine((address) => {
-    const { username, password } = new URL(address);
-    return !username && !password;
+    const url = URL.parse(address);
+    return !url?.username && !url?.password;
   }, 'Give an address without a user name or password'),
 });
 const connectionSchema = z.object({ id: z.string().regex(/^[\da-f]{48}$/) });

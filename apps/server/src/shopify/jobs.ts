@@ -67,13 +67,14 @@ async function checkInstallation(
   const row = await findShop(context, shop);
   if (!row) return false;
   const api = adminApi(context.settings, installedAccess(context, row), signal);
-  try {
-    await followInstallation(context, { shop, api }, await readInstallation(context, api));
-    return true;
-  } catch (error) {
-    if (!(error instanceof SourceError)) throw error;
-    if (error.code === 'access_denied' || SHUT_SHOP_STATUSES.includes(error.detail ?? ''))
-      return false;
-    throw error;
-  }
+  const installation = await readInstallation(context, api).catch((error: unknown) => {
+    if (!isShutOut(error)) throw error;
+  });
+  if (!installation) return false;
+  await followInstallation(context, { shop, api }, installation);
+  return true;
 }
+
+const isShutOut = (error: unknown): boolean =>
+  error instanceof SourceError &&
+  (error.code === 'access_denied' || SHUT_SHOP_STATUSES.includes(error.detail ?? ''));

@@ -52,7 +52,7 @@ async function servesShopAlone(context: Context, site: ConnectedShop): Promise<b
   return site.madeSite === 1 && domains.every((domain) => shopDomains.includes(domain));
 }
 
-/** The shop's address goes too, if it is signed in nowhere and has no site, team or plan. */
+/** The shop's address goes too, if it is signed in nowhere and its account holds nothing. */
 async function eraseUnusedOwner({ db }: Context, shop: string): Promise<void> {
   const unused = db
     .selectFrom('shopifyShops')
@@ -62,11 +62,15 @@ async function eraseUnusedOwner({ db }: Context, shop: string): Promise<void> {
     .leftJoin('memberships', (join) =>
       join.onRef('memberships.userId', '=', 'ownerUserId').on('role', '=', 'member'),
     )
+    .leftJoin('apiKeys', 'apiKeys.accountId', 'accounts.id')
+    .leftJoin('channels', 'channels.accountId', 'accounts.id')
     .select('ownerUserId')
     .where('shop', '=', shop)
     .where('accounts.plan', '=', 'free')
     .where('sites.id', 'is', null)
     .where('sessions.id', 'is', null)
+    .where('apiKeys.id', 'is', null)
+    .where('channels.id', 'is', null)
     .where('memberships.userId', 'is', null);
   await db.deleteFrom('users').where('id', 'in', unused).execute();
 }
