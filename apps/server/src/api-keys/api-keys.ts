@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type ApiKey, type CreatedApiKey } from '@live-chat/protocol';
 import { DEVELOPER_LIMITS } from '@live-chat/protocol/schemas';
-import { lockOwnedAccount, ownedAccountId } from '../access/owned-account';
+import { ownedAccountId } from '../access/owned-account';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
 import { API_KEY_MARK } from '../identity/callers';
 import { randomToken } from '../identity/secret';
+import { lockAccount } from '../team/lock-account';
 
 const PREFIX_LENGTH = API_KEY_MARK.length + 8;
 
@@ -27,7 +28,7 @@ export function createApiKey(
   name: string,
 ): Promise<CreatedApiKey> {
   return transact(db, async (tx) => {
-    const accountId = await lockOwnedAccount(tx, userId);
+    const { id: accountId } = await lockAccount(tx, { ownerUserId: userId });
     if ((await listApiKeys(tx, userId)).length >= DEVELOPER_LIMITS.keys) {
       throw new ApiError('conflict', `An account holds ${DEVELOPER_LIMITS.keys} keys at most`);
     }

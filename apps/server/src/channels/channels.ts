@@ -7,18 +7,13 @@ import {
   type ChannelSettings,
 } from '@live-chat/protocol';
 import { DEVELOPER_LIMITS } from '@live-chat/protocol/schemas';
-import { lockOwnedAccount, ownedAccountId } from '../access/owned-account';
+import { ownedAccountId } from '../access/owned-account';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { ChannelRow } from '../db/tables/developer';
 import { transact } from '../db/transaction';
 import { seal, unseal } from '../identity/seal';
-
-declare module '../context' {
-  interface ServerEvents {
-    'channels:changed': [];
-  }
-}
+import { lockAccount } from '../team/lock-account';
 
 export interface ChannelOfUser {
   userId: string;
@@ -77,7 +72,7 @@ export async function createChannel(
   { name, url, events }: ChannelSettings,
 ): Promise<Channel> {
   const row = await transact(context.db, async (tx) => {
-    const accountId = await lockOwnedAccount(tx, userId);
+    const { id: accountId } = await lockAccount(tx, { ownerUserId: userId });
     const limit = DEVELOPER_LIMITS.channels;
     if ((await ownedRows(tx, userId)).length >= limit)
       throw new ApiError('conflict', `An account holds ${limit} channels at most`);
@@ -94,7 +89,6 @@ export async function createChannel(
       .returningAll()
       .executeTakeFirstOrThrow();
   });
-  context.events.emit('channels:changed');
   return toChannel(context, row);
 }
 
@@ -118,7 +112,6 @@ export async function changeChannel(
     })
     .where('id', '=', before.id)
     .execute();
-  context.events.emit('channels:changed');
   return readChannel(context, target);
 }
 
@@ -126,5 +119,4 @@ export async function changeChannel(
 export async function deleteChannel(context: Context, target: ChannelOfUser): Promise<void> {
   const { id } = await readChannel(context, target);
   await context.db.deleteFrom('channels').where('id', '=', id).execute();
-  context.events.emit('channels:changed');
 }

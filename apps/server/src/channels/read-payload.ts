@@ -1,6 +1,5 @@
 import { ApiError } from '@live-chat/protocol';
 import { textSchema } from '@live-chat/protocol/schemas';
-import { z } from 'zod';
 
 /** The fields of messages, blocks and attachments that hold words, in reading order. */
 const WORDED_FIELDS = [
@@ -17,16 +16,16 @@ const WORDED_FIELDS = [
 const MAX_DEPTH = 20;
 const ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&amp;': '&' };
 
-const nodeSchema = z.record(z.string(), z.unknown());
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
 
-function linesOf(value: unknown, depth = 0): string[] {
+function linesOf(node: unknown, depth = 0): string[] {
   if (depth > MAX_DEPTH) throw new ApiError('invalid_input', 'The payload is nested too deeply');
-  if (typeof value === 'string' || typeof value === 'number') return [String(value)];
-  if (Array.isArray(value)) return value.flatMap((item) => linesOf(item, depth + 1));
-  const { data: node } = nodeSchema.safeParse(value);
-  if (!node) return [];
+  if (typeof node === 'string' || typeof node === 'number') return [String(node)];
+  if (Array.isArray(node)) return node.flatMap((item) => linesOf(item, depth + 1));
+  if (!isObject(node)) return [];
   // A button's value is for the program behind it.
-  const fields = node.type === 'button' ? ['text'] : WORDED_FIELDS;
+  const fields = node.type === 'button' ? ['text'] : WORDED_FIELDS.filter((field) => field in node);
   const lines = fields.flatMap((field) => linesOf(node[field], depth + 1)).filter(Boolean);
   if (node.type === 'rich_text_section') return [lines.join('')];
   return lines.length > 0 ? lines : linesOf(node.fallback ?? node.url, depth + 1);
@@ -59,7 +58,7 @@ function parseBody(body: string): unknown {
 
 /** The words of a Slack-style payload, as plain text. */
 export function readPayload(body: string): string {
-  const lines = linesOf(nodeSchema.parse(parseBody(body))).map(plainText);
+  const lines = linesOf(parseBody(body)).map(plainText);
   // `text` often repeats the first block, for clients that draw no blocks.
   const text = (lines[0] === lines[1] ? lines.slice(1) : lines).filter(Boolean).join('\n');
   if (text === '') throw new ApiError('invalid_input', 'The payload holds no text');
