@@ -25,12 +25,12 @@ export function appSessionRoute(app: App, context: Context): void {
         response: { 200: z.object({ visitorToken: z.string() }) },
       },
     },
-    async ({ body: { appId, ...visitor }, headers }) => {
+    async ({ body: { appId, ...visitor }, headers, ip }) => {
       // Otherwise a page on any domain could get in by naming a listed one.
       if (headers.origin !== undefined)
         throw new ApiError('origin_not_listed', 'A web page must use POST /visitor/sessions');
       const pageUrl = `app://${appId}`;
-      return { visitorToken: await createVisitor(context, { ...visitor, pageUrl }, pageUrl) };
+      return { visitorToken: await createVisitor(context, { ...visitor, pageUrl }, pageUrl, ip) };
     },
   );
 }

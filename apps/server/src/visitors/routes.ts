@@ -30,8 +30,8 @@ export function visitorRoutes(app: App, context: Context, writer: ConversationWr
         response: { 200: z.object({ visitorToken: z.string() }) },
       },
     },
-    async ({ body, headers }) => ({
-      visitorToken: await createVisitor(context, body, headers.origin),
+    async ({ body, headers, ip }) => ({
+      visitorToken: await createVisitor(context, body, headers.origin, ip),
     }),
   );
 

@@ -12,14 +12,16 @@ import type { Change } from '../conversations/change';
 import { stateForVisitor } from '../conversations/visitor-view';
 import type { Db } from '../db/database';
 import { signVisitorToken } from '../identity/callers';
+import { networkOf } from '../identity/network';
 import { admitBubble } from '../sites/admission';
 import { detailsOf } from './visitor-rows';
 
-/** Returns the new visitor's token. */
+/** Returns the new visitor's token. One whom the server makes up has no `ip`. */
 export async function createVisitor(
   context: Context,
   { publicKey, trialToken, pageUrl, language }: NewVisitor,
   origin: string | undefined,
+  ip?: string,
 ): Promise<string> {
   const { site } = await admitBubble(context, { publicKey, origin, trialToken });
   const visitorId = randomUUID();
@@ -28,6 +30,7 @@ export async function createVisitor(
     .values({
       id: visitorId,
       siteId: site.id,
+      network: ip === undefined ? null : networkOf(context.signer, site.id, ip),
       language: primaryLanguage(language),
       currentPageUrl: pageUrl,
       lastSeenAt: context.now().toISOString(),
