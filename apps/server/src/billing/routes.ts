@@ -8,15 +8,17 @@ import { readMe } from '../accounts/users';
 import type { Feature } from '../feature';
 import { userOf } from '../http/guard';
 import { listOffers, purchase, restorePurchase } from './purchases';
+import { announceSpentQuota } from './quota-notice';
 import { planNoticeJob } from './set-plan';
 
 const config = { callers: ['user'] } as const;
 const response = { 200: accountSchema };
 
-export const billingRoutes: Feature = (app, context) => {
+export const billingRoutes: Feature = (app, context, writer) => {
   const { db, now } = context;
   // Notices may be waiting from before this start, or come from the command line.
   planNoticeJob(context);
+  announceSpentQuota(context, writer);
 
   app.get(
     '/billing/offers',

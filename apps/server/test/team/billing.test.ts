@@ -126,6 +126,27 @@ test('the end of a period reaches open sockets, also after a restart', async () 
   await server.call('DELETE', `/sites/${newer.id}`, { token: shop.user.sessionToken });
 });
 
+test('members are told when a reply uses the last of the quota, and not before', async () => {
+  const server = await startTestServer({
+    agent: { answer: () => Promise.resolve({ type: 'reply', text: 'Yes' }) },
+    agentTiming: { gatherMs: 0 },
+  });
+  onTestFinished(() => server.close());
+  const shop = await openShop(server, { hasAgent: true });
+  await server.setPlan(shop.user, 'studio', { agentRepliesUsed: 4998 });
+  const { mate } = await addTeammate(server, shop);
+
+  await shop.visitor.send('One?');
+  await expect.poll(() => mate.received('message:new'), SOON).toHaveLength(2);
+  await mate.settle();
+  expect(mate.received('sites:update')).toEqual([]);
+  await shop.visitor.send('Two?');
+  await expect.poll(() => mate.received('sites:update'), SOON).toHaveLength(1);
+  expect(await mate.get('/sites')).toMatchObject({
+    items: [{ agentStanding: 'agent_quota_spent' }],
+  });
+});
+
 test('the operator sets a plan beside a running server', async () => {
   const { server, user, plan } = await start({ TEST_PURCHASES: 'false' });
   const run = (...words: string[]) => setPlanByHand(server.context.settings, words);
