@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { afterCommit, transact } from '../db/transaction';
+import { transact } from '../db/transaction';
+import { announceToTeam } from '../team/announce-team';
 
 const BATCH_SIZE = 100;
 
@@ -48,8 +49,8 @@ async function deleteSomeVisitors(db: Db, siteId: string): Promise<boolean> {
 }
 
 /** False if a file was attached meanwhile, which must go first. */
-function deleteSiteRow({ db, events }: Context, siteId: string): Promise<boolean> {
-  return transact(db, async (tx) => {
+function deleteSiteRow(context: Context, siteId: string): Promise<boolean> {
+  return transact(context.db, async (tx) => {
     const site = await tx
       .selectFrom('sites')
       .select('accountId')
@@ -62,13 +63,7 @@ function deleteSiteRow({ db, events }: Context, siteId: string): Promise<boolean
     await tx.deleteFrom('sites').where('id', '=', siteId).execute();
 
     // The whole team is told, since a read-only site may take the place that this one frees.
-    const team = await tx
-      .selectFrom('memberships')
-      .select('userId')
-      .where('accountId', '=', site.accountId)
-      .execute();
-    const userIds = team.map(({ userId }) => userId);
-    afterCommit(tx, () => events.emit('access:changed', userIds));
+    await announceToTeam(context, tx, site.accountId);
     return true;
   });
 }

@@ -15,6 +15,7 @@ import type { SiteRow } from '../db/tables/sites';
 import { afterCommit, transact } from '../db/transaction';
 import type { Actor } from '../http/guard';
 import { randomToken } from '../identity/secret';
+import { lockAccount } from '../team/lock-account';
 import { trackingSnippet } from '../tracking/snippet';
 import { domainsOf } from './admission';
 
@@ -106,18 +107,12 @@ export async function createSite(
   return readSite(context, { userId, siteId });
 }
 
-/** Locks the account, so that requests which arrive together are counted one after another. */
 async function takePlaceInPlan(
   tx: Tx,
   userId: string,
   now: Date,
 ): Promise<Pick<SiteRow, 'accountId' | 'ordinal'>> {
-  const account = await tx
-    .selectFrom('accounts')
-    .selectAll()
-    .where('ownerUserId', '=', userId)
-    .forUpdate()
-    .executeTakeFirstOrThrow();
+  const account = await lockAccount(tx, { ownerUserId: userId });
   const sites = await tx
     .selectFrom('sites')
     .select('ordinal')

@@ -4,6 +4,8 @@ import type { Draft } from '../conversations/draft';
 import type { Tx } from '../db/database';
 import { difference, eachMeasure, NO_ACTIVITY, quarterOf } from './activity';
 
+type Addition = Pick<Draft, 'added' | 'now'> & { visitor: { siteId: string } };
+
 const COUNTS: Record<keyof Activity, (entry: Message) => boolean> = {
   conversations: ({ seq }) => seq === 1,
   messages: ({ sender }) => sender !== 'system',
@@ -13,7 +15,7 @@ const COUNTS: Record<keyof Activity, (entry: Message) => boolean> = {
 
 // A server whose clock lags adds to the latest quarter, so that readings only ever grow.
 const isLater = sql`excluded.quarter > activity_totals.quarter`;
-const ADDITION = {
+const ADD_TO_TOTALS = {
   ...eachMeasure(
     (measure) =>
       sql<number>`${sql.ref(`activityTotals.${measure}`)} + ${sql.ref(`excluded.${measure}`)}`,
@@ -22,7 +24,7 @@ const ADDITION = {
   openedQuarter: sql<0 | 1>`case when ${isLater} then 1 else 0 end`,
 };
 
-function activityBySite(drafts: Draft[]): Map<string, Activity> {
+function activityBySite(drafts: Addition[]): Map<string, Activity> {
   const bySite = new Map<string, Activity>();
   for (const { added, visitor } of drafts) {
     if (added.length === 0) continue;
@@ -39,7 +41,7 @@ function activityBySite(drafts: Draft[]): Map<string, Activity> {
  * Each site has running totals, like a meter, and a reading is kept from the start of every quarter
  * of an hour in which they move. A commit costs one statement, and a second once a quarter.
  */
-export async function recordActivity(tx: Tx, drafts: Draft[]): Promise<void> {
+export async function recordActivity(tx: Tx, drafts: Addition[]): Promise<void> {
   const added = activityBySite(drafts);
   const [first] = drafts;
   if (!first || added.size === 0) return;
@@ -52,7 +54,7 @@ export async function recordActivity(tx: Tx, drafts: Draft[]): Promise<void> {
   const totals = await tx
     .insertInto('activityTotals')
     .values(additions)
-    .onConflict((conflict) => conflict.column('siteId').doUpdateSet(ADDITION))
+    .onConflict((conflict) => conflict.column('siteId').doUpdateSet(ADD_TO_TOTALS))
     .returningAll()
     .execute();
   const readings = totals

@@ -31,7 +31,7 @@ export class HitCounter {
     const { kind } = hit;
     const date = utcDateOf(this.context.now().toISOString());
     const key = `${siteId} ${date} ${kind}`;
-    const tally = this.tallies.get(key) ?? { siteId, date, kind, counts: new Map() };
+    const tally: Tally = this.tallies.get(key) ?? { siteId, date, kind, counts: new Map() };
     this.tallies.set(key, tally);
     add(tally.counts, anonymousName(hit), 1);
     this.timer ??= setTimeout(() => void this.save(), SAVE_DELAY_MS);

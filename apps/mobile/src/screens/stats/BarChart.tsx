@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { useLocale, useStrings } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
@@ -16,6 +16,13 @@ interface Props {
   bars: { date: string; value: number }[];
 }
 
+/** A day is one unit wide. */
+function barOutline(index: number, value: number, peak: number): string {
+  if (value === 0) return '';
+  const height = Math.max(LOWEST_BAR, (value / peak) * HEIGHT);
+  return `M${index + (1 - BAR_SHARE) / 2} ${HEIGHT}v${-height}h${BAR_SHARE}v${height}z`;
+}
+
 export function BarChart({ label, bars }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
@@ -29,7 +36,6 @@ export function BarChart({ label, bars }: Props): ReactElement {
   });
   const days = bars.map(({ date, value }) => ({ name: dates.format(new Date(date)), value }));
   const peak = Math.max(...days.map(({ value }) => value));
-  const slot = 100 / days.length;
   const spoken = days.map(({ name, value }) => `${name}: ${value}`).join(', ');
 
   return (
@@ -37,23 +43,19 @@ export function BarChart({ label, bars }: Props): ReactElement {
       <Text variant="caption" tone="faint">
         {t('stats.peak', { most: peak.toLocaleString(locale) })}
       </Text>
-      <Svg width="100%" height={HEIGHT}>
-        {days.map(({ name, value }, index) => {
-          const height = value === 0 ? 0 : Math.max(LOWEST_BAR, (value / peak) * HEIGHT);
-          return (
-            <Rect
-              key={name}
-              x={`${(index + (1 - BAR_SHARE) / 2) * slot}%`}
-              y={HEIGHT - height}
-              width={`${BAR_SHARE * slot}%`}
-              height={height}
-              rx={2}
-              fill={colors.accent}
-            />
-          );
-        })}
-        <Line x1={0} x2="100%" y1={HEIGHT} y2={HEIGHT} stroke={colors.outline} />
-      </Svg>
+      <View style={styles.plot}>
+        <Svg
+          width="100%"
+          height={HEIGHT}
+          viewBox={`0 0 ${days.length} ${HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          <Path
+            d={days.map(({ value }, index) => barOutline(index, value, peak)).join('')}
+            fill={colors.accent}
+          />
+        </Svg>
+      </View>
       <View style={styles.axis}>
         {[days[0], days.at(-1)].map((day) => (
           <Text key={day?.name} variant="caption" tone="faint">
@@ -65,7 +67,8 @@ export function BarChart({ label, bars }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   chart: { gap: space.xs },
+  plot: { borderBottomWidth: 1, borderBottomColor: colors.outline },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 }));
