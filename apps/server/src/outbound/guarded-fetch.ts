@@ -95,7 +95,10 @@ function checkTarget({ protocol, hostname }: URL, allowPrivateUrls: boolean): vo
 /** The socket connects to the very addresses checked, so a second DNS answer cannot differ. */
 const lookUpPublic: LookupFunction = (hostname, options, answer) => {
   lookup(hostname, options, (error, found, family) => {
-    if (error) return answer(error, found, family);
+    if (error) {
+      answer(error, found, family);
+      return;
+    }
     const addresses = typeof found === 'string' ? [found] : found.map(({ address }) => address);
     const refusal = addresses.every(isPublicAddress) ? null : new OutboundError('private_address');
     answer(refusal, found, family);

@@ -75,6 +75,12 @@ describe('as merchants save them', () => {
     ).toBe(1.234);
   });
 
+  test.each(['Titre,Prix', 'Título,Precio', 'Titel,Preis', 'Titolo,Prezzo', 'Título,Preço'])(
+    'the header %s, which the app suggests',
+    async (header) =>
+      expect((await read(`${header}\nMug,5`)).offers).toEqual([['Mug', 5, null, true]]),
+  );
+
   test('stock may be a count or a word', async () => {
     const file = 'Name;Price;Stock\nA;1;1.200\nB;1;Épuisé\nC;1;yes\nD;1;\nE;1;0\nF;1;4 pcs';
     expect((await read(file)).offers.map((offer) => offer.slice(2))).toEqual([

@@ -67,6 +67,7 @@ export type CatalogSource = z.infer<typeof sourceSchema>;
 const sourceUrlSchema = textSchema
   .trim()
   .max(LIMITS.url)
+  .regex(/^\S*$/, 'Enter an address such as shop.com')
   .overwrite((address) => (address.includes('://') ? address : `https://${address}`))
   .pipe(webAddressSchema);
 

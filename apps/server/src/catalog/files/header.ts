@@ -7,6 +7,7 @@ import { words } from './words';
 
 /** Titles and notes may fill this many rows, with the header as the last. */
 const HEADER_ROWS = 20;
+const MAX_COLUMNS = 2000;
 const MAX_NAME_LENGTH = 100;
 const MAX_NAMED_COLUMNS = 80;
 
@@ -50,7 +51,7 @@ function byLikeness(a: Header, b: Header): number {
 }
 
 function readHeader({ line, cells }: Row): Header {
-  const labels = cells.map((cell) => String(cell).slice(0, MAX_NAME_LENGTH));
+  const labels = cells.slice(0, MAX_COLUMNS).map((cell) => String(cell).slice(0, MAX_NAME_LENGTH));
   // A note in brackets is dropped, except that of a price, as in "Price (wholesale)".
   const names = labels.map((label) => words(label.normalize('NFKC').replace(/^g:|\(.*\)/g, '')));
   const priceNames = labels.map((label) => words(splitCurrency(label.replace(/^g:/, '')).rest));

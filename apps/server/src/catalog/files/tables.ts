@@ -25,6 +25,9 @@ export type Table = (maxRows: number) => Reading;
 
 /** Excel's own limit. One shared text could otherwise be multiplied by the number of rows. */
 const MAX_CELL_LENGTH = 32_767;
+/** The workbook reader starts a thread for each part of this size. */
+const LARGE_PART_BYTES = 2 ** 19;
+const MAX_LARGE_PARTS = 30;
 const SEPARATORS = [',', ';', '\t'];
 
 const isFilled = ({ cells }: Row): boolean => cells.some((cell) => cell !== '');
@@ -89,13 +92,16 @@ async function readSheets(bytes: Buffer): Promise<Table[]> {
 /** The reader unpacks each part into a buffer of its declared size, so a false size gains nothing. */
 function checkInflatedSize(bytes: Buffer): void {
   let size = 0;
+  let largeParts = 0;
   unzipSync(bytes, {
-    filter: ({ originalSize }) => {
+    filter: ({ name, originalSize }) => {
       size += originalSize;
+      if (originalSize >= LARGE_PART_BYTES && /\.(xml|rels)$/.test(name)) largeParts++;
       return false;
     },
   });
-  if (size > CATALOG_LIMITS.inflatedWorkbookBytes) throw new SourceError('file_too_large');
+  if (size > CATALOG_LIMITS.inflatedWorkbookBytes || largeParts > MAX_LARGE_PARTS)
+    throw new SourceError('file_too_large');
 }
 
 function toCell(value: unknown): Cell {
