@@ -12,7 +12,8 @@ function conversationRead(request: Reading): string | undefined {
   if (request.method !== 'GET') return undefined;
   const { url } = request.routeOptions;
   if (url === '/conversations/:id/messages') return request.params.id;
-  return url === '/visitor/messages' ? visitorOf(request).visitorId : undefined;
+  const isFirstPoll = url === '/visitor/updates' && !('cursor' in request.query);
+  return url === '/visitor/messages' || isFirstPoll ? visitorOf(request).visitorId : undefined;
 }
 
 export const startTranslation: Feature = (app, context, writer) => {

@@ -100,6 +100,17 @@ it.each([400, 403, 500, '', 'bad \0'])(
   },
 );
 
+it('tries again when an app opens the thread', async () => {
+  const { engine, server, owner, visitor } = await setUp();
+  engine.answer = () => 500;
+  const question = await visitor.send(SPANISH);
+  await translationsOf(owner, question).toEqual({ en: null });
+  engine.answer = () => 'I need help';
+  await server.call('GET', '/visitor/updates', { token: visitor.token });
+
+  await translationsOf(owner, question).toEqual({ en: 'I need help' });
+});
+
 it('makes up what a restart cut short', async () => {
   const { engine, server, owner, visitor } = await setUp();
   const release = engine.hold();
