@@ -13,5 +13,6 @@ export function loadSettings(): void {
 export async function serve(): Promise<void> {
   process.setSourceMapsEnabled(true);
   await import(pathToFileURL(BUILT_SERVER).href);
-  if (!process.exitCode) void setUpTranslation();
+  const [command = 'start'] = process.argv.slice(2);
+  if (command === 'start' && !process.exitCode) void setUpTranslation();
 }

@@ -12,7 +12,7 @@ import { lockAccount } from '../team/lock-account';
 import { planNoticeJob, writePlan, type PlanContext } from './set-plan';
 
 const argumentsSchema = z.tuple([emailSchema, z.enum(PLAN_IDS), z.iso.date().optional()]);
-const USAGE = `Usage: npm run set-plan -- <email> <${PLAN_IDS.join('|')}> [end date, as 2030-12-31]`;
+const USAGE = `Usage: set-plan <email> <${PLAN_IDS.join('|')}> [end date, as 2030-12-31]`;
 
 /** The operator's command. It works beside a running server, and returns what it did. */
 export async function setPlanByHand(settings: Settings, words: string[]): Promise<string> {

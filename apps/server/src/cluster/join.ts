@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { openPool } from '../db/postgres';
+import { connectionTo } from '../db/postgres';
 import { fileStoreAddress } from '../files/open-file-store';
 import type { Signer } from '../identity/signer';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { NodeBus } from './node-bus';
-import { CARRIER_CONNECTIONS, PARCEL_TABLE, postgresCarrier } from './postgres-carrier';
+import { PARCEL_TABLE, postgresCarrier } from './postgres-carrier';
 
 const NAME = 'live-chat-node';
 
@@ -35,6 +35,5 @@ export async function joinNodes(
     await sql`select pg_advisory_xact_lock(hashtext(${NAME}))`.execute(tx);
     await PARCEL_TABLE.execute(tx);
   });
-  const pool = openPool(url, log, { max: CARRIER_CONNECTIONS, application_name: name });
-  return new NodeBus(postgresCarrier(pool, log));
+  return new NodeBus(postgresCarrier({ ...connectionTo(url), application_name: name }, log));
 }
