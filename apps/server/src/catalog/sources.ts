@@ -15,7 +15,7 @@ interface SourceKey {
   kind: SourceKind;
 }
 
-export function toSource(row: SourceRow): CatalogSource {
+function toSource(row: SourceRow): CatalogSource {
   const { id, siteId, kind, label, status, errorCode, errorDetail } = row;
   return {
     id,
