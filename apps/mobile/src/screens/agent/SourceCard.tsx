@@ -59,16 +59,7 @@ export function SourceCard({ source, onReplace }: Props): ReactElement {
         }
       />
       <View style={styles.footer}>
-        <View style={styles.actions}>
-          {kind !== 'file' && (
-            <Button
-              compact
-              variant="outline"
-              label={t('agent.sources.sync')}
-              busy={sync.isPending || isBeingRead(source)}
-              onPress={() => sync.mutate(source)}
-            />
-          )}
+        <View style={styles.replace}>
           <Button
             compact
             variant="outline"
@@ -76,6 +67,15 @@ export function SourceCard({ source, onReplace }: Props): ReactElement {
             onPress={onReplace}
           />
         </View>
+        {kind !== 'file' && (
+          <IconButton
+            icon="refresh"
+            size={20}
+            label={t('agent.sources.sync')}
+            disabled={sync.isPending || isBeingRead(source)}
+            onPress={() => sync.mutate(source)}
+          />
+        )}
         <IconButton icon="trash" size={20} label={removal} onPress={() => setRemoving(true)} />
       </View>
       {isRemoving && (
@@ -101,6 +101,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  footer: { flexDirection: 'row', alignItems: 'flex-end' },
-  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  replace: { flex: 1, alignItems: 'flex-start' },
 }));

@@ -5,7 +5,7 @@ const indexes = new SiteIndexes();
 
 function replyTo({ id, method, args }: Call): Reply {
   try {
-    return { id, result: Reflect.apply(indexes[method], indexes, args) };
+    return { id, result: Reflect.apply(indexes[method].bind(indexes), undefined, args) };
   } catch (error) {
     return { id, error };
   }

@@ -2,7 +2,7 @@ import type { SourcePage } from '../../catalog/source-reader';
 import type { Query } from '../language/understand';
 import { PassageIndex, type Passage } from './passage-index';
 import { NO_PRODUCTS, ProductIndex, type ProductMatches } from './product-index';
-import type { Listing } from './product-bytes';
+import type { Listing } from './product-terms';
 
 /** For all sites together, by estimate. */
 const BUDGET_BYTES = 384 * 2 ** 20;
