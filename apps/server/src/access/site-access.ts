@@ -30,13 +30,17 @@ const sitesAhead = sql<number>`(
   where older.account_id = sites.account_id and older.ordinal < sites.ordinal
 )`.as('sitesAhead');
 
-const seatsAhead = sql<number>`(
+export const seatsAhead = sql<number>`(
   select count(*) from memberships as earlier
   where earlier.account_id = memberships.account_id and earlier.ordinal < memberships.ordinal
 )`.as('seatsAhead');
 
 export function limitsInForce(account: Subscription, now: Date): PlanLimits {
   return PLANS[planInForce(account, now)];
+}
+
+export function hasSeat(member: Subscription & { seatsAhead: number }, now: Date): boolean {
+  return member.seatsAhead < limitsInForce(member, now).seats;
 }
 
 function isReadOnly(site: Subscription & { sitesAhead: number }, now: Date): boolean {
@@ -72,7 +76,7 @@ export async function siteAccess(
   if (accountId !== undefined) query = query.where('sites.accountId', '=', accountId);
 
   return (await query.execute())
-    .filter((row) => row.seatsAhead < limitsInForce(row, now).seats)
+    .filter((row) => hasSeat(row, now))
     .map((row) => ({
       userId: row.userId,
       siteId: row.siteId,

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { listSources, removeSource } from '../catalog/sources';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
@@ -12,6 +13,7 @@ const BATCH_SIZE = 100;
  * erasure that was interrupted can be asked for again.
  */
 export async function deleteSite(context: Context, siteId: string): Promise<void> {
+  for (const source of await listSources(context.db, siteId)) await removeSource(context, source);
   do {
     while (await deleteSomeFiles(context, siteId)) await nextTurn();
     while (await deleteSomeVisitors(context.db, siteId)) await nextTurn();

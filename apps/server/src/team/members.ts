@@ -1,5 +1,5 @@
 import { ApiError, type Account, type Membership } from '@live-chat/protocol';
-import { limitsInForce } from '../access/site-access';
+import { hasSeat, limitsInForce, seatsAhead } from '../access/site-access';
 import type { Context } from '../context';
 import type { Db, Tx } from '../db/database';
 import { transact } from '../db/transaction';
@@ -19,15 +19,7 @@ export async function listMemberships(db: Db, which: Which, now: Date): Promise<
     .innerJoin('users', 'users.id', 'memberships.userId')
     .innerJoin('users as owner', 'owner.id', 'accounts.ownerUserId')
     .select(['accountId', 'userId', 'role', 'users.email', 'users.displayName'])
-    .select(['owner.email as ownerEmail', 'plan', 'planPeriodEnd'])
-    .select((eb) =>
-      eb
-        .selectFrom('memberships as earlier')
-        .select((e) => e.fn.countAll<number>().as('n'))
-        .whereRef('earlier.accountId', '=', 'memberships.accountId')
-        .whereRef('earlier.ordinal', '<', 'memberships.ordinal')
-        .as('seatsAhead'),
-    )
+    .select(['owner.email as ownerEmail', 'plan', 'planPeriodEnd', seatsAhead])
     .where((eb) => eb.and(which))
     .orderBy('memberships.ordinal')
     .execute();
@@ -42,7 +34,7 @@ export async function listMemberships(db: Db, which: Which, now: Date): Promise<
     siteIds: assigned
       .filter(({ accountId, userId }) => accountId === row.accountId && userId === row.userId)
       .map(({ siteId }) => siteId),
-    suspended: Number(row.seatsAhead) >= limitsInForce(row, now).seats,
+    suspended: !hasSeat(row, now),
   }));
 }
 
