@@ -14,7 +14,11 @@ import { askToConfirm } from '../shop-connections/confirmation';
 const kind = 'prestashop_feed';
 const config = { callers: 'anyone', rateLimit: RATE_LIMITS.platformInstall } as const;
 
+const connectionSchema = z.object({ id: z.string().regex(/^[\da-f]{48}$/) });
+
 const requestSchema = z.object({
+  /** That of a request to replace, so that no older link connects a shop that is not told. */
+  id: connectionSchema.shape.id.nullish(),
   email: emailSchema,
   language: z.string().max(35),
   name: textSchema.trim().min(1).max(255),
@@ -23,7 +27,6 @@ const requestSchema = z.object({
     return !url?.username && !url?.password;
   }, 'Give an address without a user name or password'),
 });
-const connectionSchema = z.object({ id: z.string().regex(/^[\da-f]{48}$/) });
 
 export const prestashopRoutes: Feature = (app, context) => {
   app.get(
@@ -50,8 +53,9 @@ export const prestashopRoutes: Feature = (app, context) => {
         response: { 200: connectionSchema },
       },
     },
-    async ({ body: { email, language, name, feedUrl } }) => {
-      const id = randomToken(24);
+    async ({ body }) => {
+      const { email, language, name, feedUrl } = body;
+      const id = body.id ?? randomToken(24);
       // Taken from the feed's address, so that nobody can put their products under another's name.
       const domains = [domainSchema.parse(new URL(feedUrl).origin)];
       const owner = { email, locale: nearestLocale(language) };

@@ -107,13 +107,17 @@ function connectForm(context: Context, { shop, locale, email }: AdminView, field
     >`;
 }
 
-function steps({ settings }: Context, { shop, locale }: AdminView, ownerEmail: string): Html {
+function steps(
+  { settings, publicUrl }: Context,
+  { shop, locale }: AdminView,
+  ownerEmail: string,
+): Html {
   const t = SHOPIFY_STRINGS[locale];
   const embed = `${appCredentials(settings).clientId}/${EMBED_HANDLE}`;
   const editor = `${shop.origin}/admin/themes/current/editor?context=apps&activateAppId=${embed}`;
   return html`<p>${t.connectedTo(ownerEmail)}</p>
     <a class="button primary" target="_blank" href="${editor}">${t.showBubble}</a>
-    <a class="button" target="_blank" href="/app/">${t.openInbox}</a>`;
+    <a class="button" target="_blank" href="${publicUrl()}/app/">${t.openInbox}</a>`;
 }
 
 function plans({ now }: Context, view: AdminView, account: Account, fields: Html): Html {

@@ -71,6 +71,18 @@ test('a module that is installed again gets the same site', async () => {
   expect(keys).toEqual([{ publicKey: site.publicKey }, { publicKey: site.publicKey }]);
 });
 
+test('asking again ends the older link, and never moves a connected shop', async () => {
+  const { id } = (await ask()).body;
+  const older = await connectLink(server, EMAIL);
+  await ask({ id });
+  expect((await fetch(older)).status).toBe(404);
+  await confirmShop(server, EMAIL);
+  await ask({ id, email: 'other@example.com' });
+  await confirmShop(server, 'other@example.com');
+  const { site } = await accountOf(server, EMAIL);
+  expect((await status(id)).body).toEqual({ publicKey: site.publicKey });
+});
+
 test('a full plan is explained, and the link works after an upgrade', async () => {
   const owner = await server.signIn(EMAIL);
   await server.createSite(owner);

@@ -110,7 +110,8 @@ export class ShopifyStore {
 
   /** The merchant approves the last charge, which replaces any before it. */
   approveCharge(): Charge {
-    const charge = this.charges[this.charges.length - 1];
+    const charge = this.charges.at(-1);
+    if (!charge) throw new Error('No charge was proposed');
     const { name, trialDays } = charge;
     const createdAt = new Date(this.now).toISOString();
     const currentPeriodEnd = isoAfter(createdAt, (trialDays || 30) * DAY_MS);
@@ -147,7 +148,7 @@ export class ShopifyStore {
   }
 
   private async grant(form: Record<string, string>): Promise<Reply> {
-    const type = form.grant_type.replace(/.*:/, '');
+    const type = String(form.grant_type).replace(/.*:/, '');
     this.grants.push(type);
     if (!(await this.allows(type, form))) return [400, { error: 'invalid_grant' }];
     const token = randomUUID();
@@ -162,7 +163,7 @@ export class ShopifyStore {
     if (type === 'client_credentials') return client === Object.values(OWN_APP).join(' ');
     if (client !== `${CLIENT_ID} ${CLIENT_SECRET}` || !this.isInstalled) return false;
     if (type === 'refresh_token') return form.refresh_token === this.refreshToken;
-    await jwtVerify(form.subject_token, Buffer.from(CLIENT_SECRET), {
+    await jwtVerify(String(form.subject_token), Buffer.from(CLIENT_SECRET), {
       currentDate: new Date(this.now),
     });
     return type === 'token-exchange' && form.expiring === '1';

@@ -57,6 +57,7 @@ class LiveChatWidgetConnection
     public static function request(Context $context, $email)
     {
         $answer = self::call('/prestashop/connections', [
+            'id' => Configuration::get(self::ID) ?: null,
             'email' => $email,
             'language' => $context->language->locale,
             'name' => Configuration::get('PS_SHOP_NAME'),
