@@ -1,4 +1,5 @@
-import { build, type Plugin } from 'esbuild';
+import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
 import { fromRoot } from '../support/paths';
 import { runQuietly } from '../support/run';
 
@@ -12,16 +13,6 @@ export interface Target {
 }
 
 const SERVER_ENTRY_POINTS = ['./src/main.ts', './src/**/*.worker.ts'];
-
-/** Workspace packages are TypeScript, so they are bundled; the rest load from node_modules. */
-const externalNpmPackages: Plugin = {
-  name: 'external-npm-packages',
-  setup(bundler) {
-    bundler.onResolve({ filter: /^[@\w]/ }, ({ path }) =>
-      path.startsWith('@live-chat/') ? null : { external: true },
-    );
-  },
-};
 
 const server: Target = {
   name: 'server',
@@ -41,7 +32,8 @@ const server: Target = {
       target: 'node20',
       sourcemap: true,
       logLevel: 'silent',
-      plugins: [externalNpmPackages],
+      // These are installed with the package. Whatever else is imported goes into the bundle.
+      external: Object.keys(manifest.dependencies),
     }),
 };
 
