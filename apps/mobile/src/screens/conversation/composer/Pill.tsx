@@ -1,21 +1,20 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { fadingLayer } from '../../../components/fading-layer';
 import { makeStyles, useTheme } from '../../../theme';
 
 export const RING_WIDTH = 2;
+const CYCLE_MS = 6000;
 
 /** Only opacity is animated, which a browser also does away from its main thread. */
-function fade(keyframes: Record<string, { opacity: number }>): CSSStyle<ViewStyle> {
-  return {
-    animationName: keyframes,
-    animationDuration: '6s',
-    animationIterationCount: 'infinite',
-  };
-}
-
-const SECOND_ACCENT = fade({ '0%, 67%, 100%': { opacity: 0 }, '33%, 66%': { opacity: 1 } });
-const THIRD_ACCENT = fade({ '0%, 33%, 100%': { opacity: 0 }, '66%, 67%': { opacity: 1 } });
+const SecondAccent = fadingLayer(
+  { '0%, 67%, 100%': { opacity: 0 }, '33%, 66%': { opacity: 1 } },
+  CYCLE_MS,
+);
+const ThirdAccent = fadingLayer(
+  { '0%, 33%, 100%': { opacity: 0 }, '66%, 67%': { opacity: 1 } },
+  CYCLE_MS,
+);
 
 interface Props {
   isLit: boolean;
@@ -36,11 +35,10 @@ export function Pill({ isLit, onLayout, children }: Props): ReactElement {
 const Shimmer = memo(function Shimmer() {
   const styles = useStyles();
   const { colors } = useTheme();
-  if (useReducedMotion()) return null;
   return (
     <>
-      <Animated.View style={[styles.ring, { borderColor: colors.urgent }, SECOND_ACCENT]} />
-      <Animated.View style={[styles.ring, { borderColor: colors.presence }, THIRD_ACCENT]} />
+      <SecondAccent style={[styles.ring, { borderColor: colors.urgent }]} />
+      <ThirdAccent style={[styles.ring, { borderColor: colors.presence }]} />
     </>
   );
 });
