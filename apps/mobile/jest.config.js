@@ -8,6 +8,8 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   '@ronradtke',
   'make-plural',
+  'sentry-expo',
+  '@sentry/react-native',
 ];
 
 function project(platform) {

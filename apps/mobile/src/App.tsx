@@ -11,6 +11,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { GestureRoot } from './components/GestureRoot';
 import { KeyboardProvider } from './components/keyboard';
 import { Spinner } from './components/Spinner';
+import { watchForCrashes } from './crash-reports';
 import { useSession } from './hooks/useSession';
 import { MeContext } from './hooks/useSignedInUser';
 import { useStartup } from './hooks/useStartup';
@@ -42,6 +43,8 @@ export function App(): ReactElement {
     // Ahead of need, so that they open offline. If this fails, opening one tries again.
     loadFormScreens().catch(() => undefined);
   }, [isReady]);
+
+  useEffect(() => (isReady ? watchForCrashes() : undefined), [isReady]);
 
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: colors.canvas }}>

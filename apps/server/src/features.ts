@@ -4,6 +4,7 @@ import { startCatalog } from './catalog/start';
 import { startChannels } from './channels/start';
 import { startEmailedReplies } from './emailed-replies/start';
 import type { Feature } from './feature';
+import { googleRoutes } from './google/routes';
 import { mcpRoutes } from './mcp/routes';
 import { prestashopRoutes } from './prestashop/routes';
 import { shopConnectionRoutes } from './shop-connections/routes';
@@ -15,6 +16,7 @@ import { startTranslation } from './translation/start';
 
 /** All that is built on the chat. */
 export const FEATURES: readonly Feature[] = [
+  googleRoutes,
   teamRoutes,
   billingRoutes,
   statsRoutes,

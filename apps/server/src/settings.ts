@@ -12,6 +12,7 @@ const publicUrlSchema = z
   .transform((url) => url.origin);
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'Give an http:// or https:// address' });
+const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 const flag = z.stringbool('Give true or false');
 
 const s3Schema = z
@@ -46,9 +47,7 @@ const environmentSchema = z.object({
     .optional(),
   MAIL_FROM: z.string().includes('@', 'Give an email address').optional(),
   SECRET: z.string().min(32, 'Give at least 32 random characters').optional(),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((list) => list.split(',').map((address) => address.trim()))
+  TRUSTED_PROXIES: listSchema
     .pipe(
       z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Give IP addresses or ranges')),
     )
@@ -63,6 +62,14 @@ const environmentSchema = z.object({
   TRANSLATION_DIR: z.string().optional(),
   SHOPIFY_CLIENT_ID: z.string().optional(),
   SHOPIFY_CLIENT_SECRET: z.string().optional(),
+  GOOGLE_CLIENT_IDS: listSchema
+    .pipe(z.array(z.string().endsWith('.apps.googleusercontent.com', 'Give Google client ids')))
+    .default([]),
+  GOOGLE_KEYS_URL: webAddress.default('https://www.googleapis.com/oauth2/v3/certs'),
+  // Anyone may read it, so the old form with a secret after the key is refused.
+  SENTRY_DSN: webAddress
+    .regex(/^https?:\/\/\w+@.+\/\d+$/, 'Give a DSN such as https://KEY@host/1')
+    .optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
 });
@@ -89,6 +96,9 @@ const settingsSchema = environmentSchema.transform((env) => ({
   translationDir: env.TRANSLATION_DIR,
   shopifyClientId: env.SHOPIFY_CLIENT_ID,
   shopifyClientSecret: env.SHOPIFY_CLIENT_SECRET,
+  googleClientIds: env.GOOGLE_CLIENT_IDS,
+  googleKeysUrl: env.GOOGLE_KEYS_URL,
+  sentryDsn: env.SENTRY_DSN,
   rateLimits: env.RATE_LIMITS === 'on',
   logLevel: env.LOG_LEVEL,
 }));

@@ -1,5 +1,9 @@
 import type {
   EmailVerifyInput,
+  GoogleAttempt,
+  GoogleOutcome,
+  GoogleProof,
+  GoogleStartInput,
   Locale,
   Me,
   Page,
@@ -28,6 +32,17 @@ export async function sendSignInEmail(
 
 export function verifyEmail(server: string, proof: EmailVerifyInput): Promise<TokenPair> {
   return post(server, '/auth/email/verify', proof);
+}
+
+export function startGoogleSignIn(
+  server: string,
+  returnTo: GoogleStartInput['returnTo'],
+): Promise<GoogleAttempt> {
+  return post(server, '/auth/google/start', { returnTo });
+}
+
+export function verifyGoogle(server: string, proof: GoogleProof): Promise<GoogleOutcome> {
+  return post(server, '/auth/google', proof);
 }
 
 /** Whose tokens these are, asked before they become the app's session. */

@@ -1,5 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { reportCrash } from '../crash-reports';
 import { useStrings } from '../i18n';
 import { EmptyState } from './EmptyState';
 
@@ -8,6 +9,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasCrash
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportCrash(error);
   }
 
   private readonly retry = (): void => {

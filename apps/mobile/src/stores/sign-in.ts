@@ -19,9 +19,13 @@ export async function redeem(server: string, proof: EmailVerifyInput): Promise<N
   const attempt = JSON.stringify([server, proof]);
   if (redeemed?.attempt !== attempt)
     redeemed = { attempt, tokens: await verifyEmail(server, proof) };
-  const { tokens } = redeemed;
-  const { me, hasSites } = await identify(server, tokens);
+  const newcomer = await newcomerWith(server, redeemed.tokens);
   redeemed = null;
+  return newcomer;
+}
+
+export async function newcomerWith(server: string, tokens: TokenPair): Promise<Newcomer> {
+  const { me, hasSites } = await identify(server, tokens);
   return { session: { server, me, tokens }, hasSites };
 }
 

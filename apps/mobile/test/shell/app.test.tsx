@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { io } from 'socket.io-client';
 import { ScriptedWire } from '../../../../packages/sync/test/support/scripted-wire';
 import { sessionKeeper } from '../../src/api/http';
@@ -19,6 +20,7 @@ jest.mock('../../src/theme/useLexend', () => ({ useLexend: () => true }));
 jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() }),
 }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
   addEventListener: () => ({ remove() {} }),
@@ -68,8 +70,45 @@ test('a self-hoster enters a server, signs in by code and lands on Sites', async
   await press('Sign in');
 
   await screen.findByText('No sites yet');
-  expect(new Set(calls.map(({ server }) => server))).toEqual(new Set(['https://own.example']));
+  const elsewhere = calls.filter(({ server }) => server !== 'https://own.example');
+  expect(new Set(elsewhere.map(({ route }) => route))).toEqual(new Set(['GET /auth/options']));
   expect(await sessionVault.read()).toEqual({ server: 'https://own.example', me: ME, tokens });
+});
+
+test('Google is offered by the server that has it, and a closed page can be opened again', async () => {
+  const own = 'https://own.example';
+  const calls = serve({
+    'GET /auth/options': ({ server }) => (server === own ? { googleClientId: 'web' } : {}),
+    'POST /auth/google/start': () => ({ url: 'https://consent.example', ticket: 'ticket' }),
+    'POST /auth/google': () => tokens,
+  });
+  openAuthSessionAsync
+    .mockResolvedValueOnce({ type: 'cancel' })
+    .mockResolvedValueOnce({ type: 'success', url: 'livechat://google#google=a.b.c' });
+  render(<App />);
+  await press('Change server');
+  await type('Server address', 'own.ex');
+  await type('Server address', 'own.example');
+  expect(screen.queryByText('Continue with Google')).toBeNull();
+  fireEvent(screen.getByLabelText('Server address'), 'endEditing');
+
+  await press('Continue with Google');
+  await waitFor(() =>
+    expect(openAuthSessionAsync).toHaveBeenCalledWith(
+      'https://consent.example',
+      'livechat://google',
+    ),
+  );
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  await screen.findByRole('button', { name: 'Continue with Google', busy: false });
+  await press('Continue with Google');
+
+  await screen.findByTestId('inbox-row');
+  expect(await sessionVault.read()).toEqual({ server: own, me: ME, tokens });
+  expect(calls.filter(({ route }) => route === 'POST /auth/google')).toMatchObject([
+    { server: own, body: { idToken: 'a.b.c', ticket: 'ticket', locale: 'en' } },
+  ]);
+  expect(new Set(calls.map(({ server }) => server))).toEqual(new Set([SERVER, own]));
 });
 
 test('a link that starts the app signs in and lands on the Inbox, with its count', async () => {
@@ -87,7 +126,8 @@ test('a link to another server asks before that server is contacted', async () =
   await screen.findByText(/This link is for the server at https:\/\/other\.example/);
   await press('Cancel');
   expect(await screen.findByText(SERVER)).toBeOnTheScreen();
-  expect(calls).toEqual([]);
+  const asked = calls.map(({ server, route }) => `${server} ${route}`);
+  expect(new Set(asked)).toEqual(new Set([`${SERVER} GET /auth/options`]));
 });
 
 test('a link is not spent twice when the network fails just after it was accepted', async () => {

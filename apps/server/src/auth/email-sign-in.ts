@@ -11,6 +11,7 @@ import type { Context } from '../context';
 import type { Tx } from '../db/database';
 import type { SignInRow } from '../db/tables/auth';
 import { transact } from '../db/transaction';
+import { confirmGoogleAccount } from '../google/identities';
 import { randomToken } from '../identity/secret';
 import type { Mail } from '../mail/mailer';
 import { DAY_MS, isoAfter, MINUTE_MS } from '../time';
@@ -109,7 +110,9 @@ export async function verifyEmailSignIn(
       .set({ usedAt: now.toISOString() })
       .where('tokenHash', '=', signIn.tokenHash)
       .execute();
-    return openSession(context, tx, await findOrCreateUser(tx, signIn, now));
+    const userId = await findOrCreateUser(tx, signIn, now);
+    await confirmGoogleAccount(tx, signIn.tokenHash, userId);
+    return openSession(context, tx, userId);
   });
   if (!tokens) throw new ApiError('invalid_sign_in', 'This link or code is wrong, used or expired');
   return tokens;

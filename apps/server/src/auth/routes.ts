@@ -30,7 +30,11 @@ function emailRoutes(app: App, context: Context): void {
         response: { 200: signInOptionsSchema },
       },
     },
-    (): SignInOptions => ({ mailDelivery: context.settings.smtpUrl ? 'smtp' : 'terminal' }),
+    (): SignInOptions => ({
+      mailDelivery: context.settings.smtpUrl ? 'smtp' : 'terminal',
+      googleClientId: context.settings.googleClientIds[0],
+      sentryDsn: context.settings.sentryDsn,
+    }),
   );
 
   app.post(

@@ -14,14 +14,21 @@ export interface SignInOffer {
   minutes: number;
 }
 
-export function signInMail({ to, locale, server, token, code, minutes }: SignInOffer): Mail {
+/** A link that does more than sign in says so, under a title of its own. */
+export function signInMail(
+  { to, locale, server, token, code, minutes }: SignInOffer,
+  purpose?: { title: string; warning: string },
+): Mail {
   const t = SIGN_IN_STRINGS[locale];
+  const title = purpose?.title ?? t.title;
+  const warnings = purpose ? [purpose.warning] : [];
   const link = `${server}/auth/link?token=${token}`;
   return {
     to,
-    subject: t.title,
-    text: [t.useLink, link, '', t.useCode, code, '', t.validity(minutes)].join('\n'),
-    html: mailBody(locale, t.title, [
+    subject: title,
+    text: [...warnings, t.useLink, link, '', t.useCode, code, '', t.validity(minutes)].join('\n'),
+    html: mailBody(locale, title, [
+      ...warnings.map((warning) => html`<p>${warning}</p>`),
       mailButton(link, t.signIn),
       html`<p>${t.useCode}</p>
         <p style="font: 600 28px monospace; letter-spacing: 4px">${code}</p>

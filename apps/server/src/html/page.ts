@@ -86,11 +86,15 @@ export function browserLocale(request: FastifyRequest): Locale {
 }
 
 /** Lets a page run this server's scripts and no others. Product photos come from anywhere. */
-export function allowOwnScripts(reply: FastifyReply, publicUrl: string): FastifyReply {
+export function allowOwnScripts(
+  reply: FastifyReply,
+  publicUrl: string,
+  reportsOrigin = '',
+): FastifyReply {
   const own = `'self' ${publicUrl}`;
   const policy = [
     `default-src ${own}`,
-    `connect-src ${own} ${publicUrl.replace(/^http/, 'ws')} blob: data:`,
+    `connect-src ${own} ${publicUrl.replace(/^http/, 'ws')} blob: data: ${reportsOrigin}`.trim(),
     'img-src * blob: data:',
     "style-src 'self' 'unsafe-inline'",
     "object-src 'none'",

@@ -26,6 +26,7 @@ export async function staticRoutes(
   context: Context,
   assets: AssetFolders,
 ): Promise<void> {
+  const { sentryDsn } = context.settings;
   await parent.register(async (app: App) => {
     await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
     await app.register(fastifyStatic, { serve: false, acceptRanges: false, dotfiles: 'ignore' });
@@ -41,7 +42,7 @@ export async function staticRoutes(
       app.get(path, page, (_request, reply) => reply.redirect('/app/'));
     app.get('/app/*', folder, ({ params: { '*': path } }, reply) => {
       const isScreen = extname(path) === '';
-      allowOwnScripts(reply, context.publicUrl());
+      allowOwnScripts(reply, context.publicUrl(), sentryDsn && new URL(sentryDsn).origin);
       return sendBuiltFile(reply, isScreen ? 'index.html' : path, assets.website);
     });
   });

@@ -1,3 +1,4 @@
+import { GoogleKeys } from '../support/google-keys';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { ACCOUNT_RULES, TEAM_RULES } from './routes/accounts';
 import { CATALOG_RULES } from './routes/catalog';
@@ -24,10 +25,11 @@ export const TABLE: Record<string, Rules> = {
 /** A route's further rules are told apart after a question mark. */
 export const routeOf = (rule: string) => rule.replace(/\?.*/, '');
 
-export function startServerWithAllRoutes(): Promise<TestServer> {
+export async function startServerWithAllRoutes(): Promise<TestServer> {
+  const google = await GoogleKeys.open();
   return startTestServer({
     // Every setting that adds routes belongs here.
-    env: { SHOPIFY_CLIENT_ID: 'client-id', SHOPIFY_CLIENT_SECRET: 'client-secret' },
+    env: { SHOPIFY_CLIENT_ID: 'client-id', SHOPIFY_CLIENT_SECRET: 'client-secret', ...google.env },
     assets: { bubble: import.meta.dirname, website: import.meta.dirname },
   });
 }

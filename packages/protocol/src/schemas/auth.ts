@@ -28,6 +28,33 @@ export const refreshSchema = z.object({ refreshToken: tokenSchema });
 export const tokenPairSchema = z.object({ sessionToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.infer<typeof tokenPairSchema>;
 
-/** What the sign-in screen needs to know about a server. */
-export const signInOptionsSchema = z.object({ mailDelivery: z.enum(['smtp', 'terminal']) });
+export const googleStartSchema = z.object({ returnTo: z.enum(['website', 'app']) });
+export type GoogleStartInput = z.infer<typeof googleStartSchema>;
+
+export const googleAttemptSchema = z.object({ url: z.string(), ticket: z.string() });
+export type GoogleAttempt = z.infer<typeof googleAttemptSchema>;
+
+export const googleProofSchema = z.object({
+  idToken: z
+    .string()
+    .max(4000)
+    .regex(/^[\w.-]+$/),
+  ticket: tokenSchema,
+  locale: emailStartSchema.shape.locale,
+});
+export type GoogleProof = z.infer<typeof googleProofSchema>;
+
+/** A session, or the address to which a link and code were sent instead. */
+export const googleOutcomeSchema = z.union([
+  tokenPairSchema,
+  z.object({ confirmEmail: z.string() }),
+]);
+export type GoogleOutcome = z.infer<typeof googleOutcomeSchema>;
+
+/** What the app needs to know about a server before anyone signs in. */
+export const signInOptionsSchema = z.object({
+  mailDelivery: z.enum(['smtp', 'terminal']),
+  googleClientId: z.string().optional(),
+  sentryDsn: z.string().optional(),
+});
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@live-chat/protocol/schemas';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField, VERBATIM } from '../../components/FormField';
@@ -11,6 +11,7 @@ import { CAN_CHOOSE_SERVER, parseServerAddress } from '../../config/server-addre
 import { useSendSignInMail, type SentMail } from '../../hooks/useEmailSignIn';
 import { useStrings } from '../../i18n';
 import { useChosenServer } from '../../stores/chosen-server';
+import { GoogleButton } from './GoogleButton';
 import { WordmarkPage } from './WordmarkPage';
 
 const formSchema = z.object({
@@ -33,6 +34,9 @@ export function EmailStep({ email, hasExpired, onSent }: Props): ReactElement {
     resolver: zodResolver(formSchema),
     defaultValues: { email, server: server ?? '' },
   });
+  // A half-typed address is somebody else's, so a server is asked about Google only once it is whole.
+  const typedServer = parseServerAddress(useWatch({ control, name: 'server' }));
+  const [wholeServer, setWholeServer] = useState(typedServer);
   const submit = (): void => {
     if (!send.isPending)
       void handleSubmit((values) => send.mutate(values, { onSuccess: onSent }))();
@@ -49,6 +53,7 @@ export function EmailStep({ email, hasExpired, onSent }: Props): ReactElement {
           invalid={t('signIn.serverInvalid')}
           inputMode="url"
           placeholder="https://"
+          onEndEditing={() => setWholeServer(typedServer)}
         />
       )}
       <FormField
@@ -65,6 +70,9 @@ export function EmailStep({ email, hasExpired, onSent }: Props): ReactElement {
       />
       <InlineError error={send.error} />
       <Button label={t('signIn.sendLink')} busy={send.isPending} onPress={submit} />
+      {wholeServer !== null && wholeServer === typedServer && (
+        <GoogleButton server={wholeServer} onSent={onSent} />
+      )}
       {CAN_CHOOSE_SERVER && !isEditingServer && (
         <SettingRow label={t('signIn.server')} detail={server ?? undefined}>
           <Button

@@ -8,6 +8,7 @@ import { developer } from './007-developer';
 import { platforms } from './008-platforms';
 import { operations } from './009-operations';
 import { agent } from './010-agent';
+import { google } from './011-google';
 import type { Migration } from './migration';
 
 /** Run in the order of their names. A released migration is never edited: add the next one. */
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '008-platforms': platforms,
   '009-operations': operations,
   '010-agent': agent,
+  '011-google': google,
 };

@@ -7,6 +7,7 @@ import type { CatalogTables } from './catalog';
 import type { EmailedReplyTables } from './emailed-replies';
 import type { DeveloperTables } from './developer';
 import type { PlatformTables } from './platforms';
+import type { GoogleTables } from './google';
 import type { JobTables } from './jobs';
 import type { SiteTables } from './sites';
 import type { UploadTables } from './uploads';
@@ -21,6 +22,7 @@ export type Tables = AccountTables &
   EmailedReplyTables &
   DeveloperTables &
   PlatformTables &
+  GoogleTables &
   JobTables &
   SiteTables &
   UploadTables;
