@@ -16,6 +16,9 @@ import { siteRoutes } from './sites/routes';
 import type { Clock } from './time';
 import { uploadRoutes } from './uploads/routes';
 
+/** After a restart everyone returns at once, and one who finds the queue full waits for seconds. */
+const CONNECTION_BACKLOG = 8192;
+
 /** The parts of the outside world that a test may replace. */
 export interface Overrides extends ChatOptions {
   now?: Clock;
@@ -62,7 +65,7 @@ export async function startServer(
     await staticRoutes(app, context, overrides.assets ?? BUILT_ASSETS);
     const writer = await startChat(app, context, overrides);
     for (const start of FEATURES) await start(app, context, writer);
-    await app.listen({ port: settings.port, host: settings.host });
+    await app.listen({ port: settings.port, host: settings.host, backlog: CONNECTION_BACKLOG });
     context.jobs.start();
     return { url: context.publicUrl(), port: portOf(app), context, writer, close };
   } catch (error) {

@@ -48,10 +48,7 @@ export class BuiltInAgent implements Agent {
   }
 }
 
-async function quote(
-  passages: Passage[],
-  { locale, asksPrice }: Understanding,
-): Promise<AgentAnswer> {
+function quote(passages: Passage[], { locale, asksPrice }: Understanding): AgentAnswer {
   const passage = (asksPrice && passages.find(({ text }) => namesMoney(text))) || passages[0];
   if (!passage) return BEYOND_AGENT;
   return {
@@ -59,7 +56,7 @@ async function quote(
     text: passage.text,
     cards: [...pageButtons(passage, locale), quickReplies(locale)],
     // A quotation is in the shop's language, and is translated for a visitor who reads another.
-    language: await detectLanguage(passage.text, locale),
+    language: detectLanguage(passage.text, locale),
   };
 }
 

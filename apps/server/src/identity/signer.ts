@@ -1,7 +1,10 @@
 import { createHmac, subtle } from 'node:crypto';
 import type { Locale } from '@live-chat/protocol';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { isoAfter, SECOND_MS, type Clock } from '../time';
+
+const REMEMBERED_TOKENS = 5000;
 
 /** What each kind of token says. A token of one kind is never accepted as another. */
 interface ClaimsByKind {
@@ -42,6 +45,22 @@ export async function createSigner(secret: string, now: Clock): Promise<Signer> 
     ['sign', 'verify'],
   );
 
+  // A client shows the same token with every call, and checking it costs as much as a small read.
+  const genuine = new LRUCache<string, JWTPayload>({ max: REMEMBERED_TOKENS });
+  const check = async (token: string): Promise<JWTPayload | null> => {
+    try {
+      const { payload } = await jwtVerify(token, tokenKey, {
+        algorithms: ['HS256'],
+        currentDate: now(),
+      });
+      genuine.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return null;
+      throw error;
+    }
+  };
+
   return {
     async sign(kind, claims, lifetimeMs) {
       const expiresAt = isoAfter(now(), lifetimeMs);
@@ -54,17 +73,10 @@ export async function createSigner(secret: string, now: Clock): Promise<Signer> 
     },
 
     async verify<Kind extends TokenKind>(kind: Kind, token: string) {
-      try {
-        const { payload } = await jwtVerify<ClaimsByKind[Kind] & { exp: number }>(token, tokenKey, {
-          algorithms: ['HS256'],
-          audience: kind,
-          currentDate: now(),
-        });
-        return { ...payload, expiresAt: new Date(payload.exp * SECOND_MS).toISOString() };
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
-      }
+      const payload = genuine.get(token) ?? (await check(token));
+      const endsAt = (payload?.exp ?? 0) * SECOND_MS;
+      if (payload?.aud !== kind || endsAt <= now().getTime()) return null;
+      return { ...(payload as ClaimsByKind[Kind]), expiresAt: new Date(endsAt).toISOString() };
     },
 
     hash: (value) => createHmac('sha256', hashKey).update(value).digest('base64url'),

@@ -6,7 +6,10 @@ import { RATE_LIMITS } from '../http/rate-limits';
 
 /** The request as the library takes it. Fastify has already read the body. */
 function webRequest({ method, headers }: FastifyRequest, url: string): Request {
-  const entries = Object.entries(headers).map(([name, value]) => [name, String(value)]);
+  const entries = Object.entries(headers).map(([name, value]): [string, string] => [
+    name,
+    String(value),
+  ]);
   return new Request(url, { method, headers: entries });
 }
 

@@ -1,4 +1,6 @@
 import { LOCALES } from '@live-chat/protocol';
+// At start-up, since loading it later would hold up every chat for a third of a second.
+import { eld } from 'eld/extrasmall';
 import { wordsOf } from './verbatim';
 
 /** "ok", "ciao" and "no problem" are said in many languages. */
@@ -11,7 +13,7 @@ const LOCALE_HEAD_START = 0.06;
 const COMMON_ENGLISH =
   /\b(?:the|you|your|and|this|that|with|have|what|how|when|where|can|does|please|thanks|it|is|are|my|would|from|there|any)\b/gi;
 
-/** Spares most English chat the detector, which is fifty times slower and large in memory. */
+/** Spares most English chat the detector, which is fifty times slower. */
 function isPlainlyEnglish(words: string): boolean {
   return (words.match(COMMON_ENGLISH)?.length ?? 0) * 5 >= words.split(' ').length;
 }
@@ -23,20 +25,19 @@ function isName(words: string): boolean {
   return capitalised.length * 3 > all.length * 2;
 }
 
-async function scoresOf(words: string): Promise<Record<string, number>> {
-  const { eld } = await import('eld/extrasmall');
+function scoresOf(words: string): Record<string, number> {
   const result = eld.detect(words);
   return result.isReliable() ? result.getScores() : {};
 }
 
 /** The language of a line, which is the writer's known one unless it clearly is not. */
-export async function detectLanguage(text: string, known: string): Promise<string> {
+export function detectLanguage(text: string, known: string): string {
   const words = wordsOf(text);
   if (words.replaceAll(' ', '').length < MIN_LETTERS) return known;
   if (known === 'en' && isPlainlyEnglish(words)) return known;
   if (isName(words)) return known;
 
-  const scores = await scoresOf(words);
+  const scores = scoresOf(words);
   const weight = (language: string): number =>
     (scores[language] ?? 0) +
     (language === known ? MARGIN : 0) +

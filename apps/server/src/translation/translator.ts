@@ -39,7 +39,7 @@ export class Translator {
     void this.track(async () => {
       const { sender, text, sourceLang } = message;
       // The agent knows what language it wrote in.
-      const language = sender === 'agent' ? sourceLang : await detectLanguage(text, sourceLang);
+      const language = sender === 'agent' ? sourceLang : detectLanguage(text, sourceLang);
       const line =
         language === sourceLang
           ? message

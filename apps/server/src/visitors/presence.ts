@@ -6,6 +6,8 @@ import type { ConversationWriter } from '../conversations/writer';
 import { isoAfter, SECOND_MS } from '../time';
 
 const HEARTBEAT_MS = 5 * SECOND_MS;
+/** Arrivals this close together share a commit, as thousands do after a restart. */
+const GATHER_MS = 100;
 const PRESUMED_DEAD_MS = 4 * HEARTBEAT_MS;
 
 const POLL_SUFFIX = ':poll';
@@ -44,8 +46,9 @@ export class Presence {
   private readonly nodeId = randomUUID();
   private readonly socketCounts = new Map<string, number>();
   private readonly polling = new Set<string>();
-  /** Visitors whose record could not be written, to try again at the next heartbeat. */
+  /** Visitors whose record is out of date. One that fails is tried again at the next heartbeat. */
   private readonly unrecorded = new Set<string>();
+  private gathering?: NodeJS.Timeout;
   private timer?: NodeJS.Timeout;
   private beating: Promise<void> | null = null;
 
@@ -67,12 +70,13 @@ export class Presence {
   async stop(): Promise<void> {
     clearInterval(this.timer);
     await this.beating;
+    this.recordAll();
   }
 
   arrive(visitorId: string): void {
     const count = this.socketCounts.get(visitorId) ?? 0;
     this.socketCounts.set(visitorId, count + 1);
-    if (count === 0) void this.record(visitorId);
+    if (count === 0) this.recordSoon(visitorId);
   }
 
   leave(visitorId: string): void {
@@ -81,7 +85,7 @@ export class Presence {
       this.socketCounts.set(visitorId, count - 1);
     } else {
       this.socketCounts.delete(visitorId);
-      void this.record(visitorId);
+      this.recordSoon(visitorId);
     }
   }
 
@@ -98,6 +102,21 @@ export class Presence {
   private markOf(visitorId: string): string | undefined {
     if (this.polling.has(visitorId)) return this.nodeId + POLL_SUFFIX;
     return this.socketCounts.has(visitorId) ? this.nodeId : undefined;
+  }
+
+  /** At once when it is quiet, and with the others when it is not. */
+  private recordSoon(visitorId: string): void {
+    this.unrecorded.add(visitorId);
+    if (this.gathering) return;
+    this.recordAll();
+    this.gathering = setTimeout(() => {
+      this.gathering = undefined;
+      this.recordAll();
+    }, GATHER_MS).unref();
+  }
+
+  private recordAll(): void {
+    for (const visitorId of [...this.unrecorded]) void this.record(visitorId);
   }
 
   private record(visitorId: string): Promise<void> {
@@ -123,7 +142,7 @@ export class Presence {
       for (const visitorId of [...this.socketCounts.keys(), ...this.polling])
         this.unrecorded.add(visitorId);
     }
-    for (const visitorId of [...this.unrecorded]) void this.record(visitorId);
+    this.recordAll();
 
     // A SQLite folder has one server, so there every other node is dead already.
     let dead = db.selectFrom('nodes').selectAll().where('id', '!=', this.nodeId);

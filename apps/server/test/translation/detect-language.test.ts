@@ -15,11 +15,11 @@ it.each([
   ['pl', 'Dzień dobry, kiedy zostanie wysłane moje zamówienie?'],
   ['ja', 'この商品はいつ届きますか？在庫はありますか？'],
 ])('finds %s in "%s", from an English browser', async (language, text) => {
-  expect(await detectLanguage(text, 'en')).toBe(language);
+  expect(detectLanguage(text, 'en')).toBe(language);
 });
 
 it('finds English from a Spanish browser', async () => {
-  expect(await detectLanguage('Could you tell me when my order will ship?', 'es')).toBe('en');
+  expect(detectLanguage('Could you tell me when my order will ship?', 'es')).toBe('en');
 });
 
 it.each([
@@ -43,5 +43,5 @@ it.each([
   ['en', 'Another message'],
   ['en', 'Second question'],
 ])('stays with %s for "%s"', async (known, text) => {
-  expect(await detectLanguage(text, known)).toBe(known);
+  expect(detectLanguage(text, known)).toBe(known);
 });

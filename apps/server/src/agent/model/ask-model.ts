@@ -66,7 +66,7 @@ export async function askModel(
   question: AgentQuestion,
   signal: AbortSignal,
 ): Promise<AgentAnswer> {
-  const language = await detectLanguage(burstText(question), question.language);
+  const language = detectLanguage(burstText(question), question.language);
   const locale = nearestLocale(language);
   const asked = understand(burstText(question), locale);
   const findings: Found[] = [];
@@ -96,6 +96,6 @@ export async function askModel(
     type: 'reply',
     text: reply,
     cards: cardsFor(reply, findings, locale),
-    language: await detectLanguage(reply, language),
+    language: detectLanguage(reply, language),
   };
 }
