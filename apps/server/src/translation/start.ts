@@ -5,6 +5,13 @@ import type { Feature } from '../feature';
 import { visitorOf } from '../http/guard';
 import { Translator } from './translator';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set by a route that shows someone a page of a thread, which may lack translations. */
+    threadRead?: { conversationId: string; before?: number };
+  }
+}
+
 type Reading = FastifyRequest<{ Params: { id: string }; Querystring: MessageQuery }>;
 
 /** The conversation whose messages a call has listed, if it is such a call. */
