@@ -28,3 +28,8 @@ function subscribe(listener: () => void): () => void {
 export function useNow(): number {
   return useSyncExternalStore(subscribe, () => now);
 }
+
+/** Something worked out from the time. The caller renders again only when that changes. */
+export function useByTheClock(describe: (now: number) => string): string {
+  return useSyncExternalStore(subscribe, () => describe(now));
+}

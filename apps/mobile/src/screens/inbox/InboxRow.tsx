@@ -2,7 +2,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
-import { useNow } from '../../hooks/useNow';
+import { useByTheClock } from '../../hooks/useNow';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { useTeamClient } from '../../hooks/useTeamClient';
 import { useLocale, useStrings } from '../../i18n';
@@ -36,8 +36,6 @@ const RowFace = memo(function RowFace(props: Props & { activity: RowActivity }):
   const { conversationId, activity, isOpen, tabIndex, onFocus } = props;
   const t = useStrings();
   const styles = useStyles();
-  const locale = useLocale();
-  const now = useNow();
   const user = useSignedInUser();
   const client = useTeamClient();
   const siteName = useStore(
@@ -48,7 +46,6 @@ const RowFace = memo(function RowFace(props: Props & { activity: RowActivity }):
 
   const { visitor, state, unreadForTeam, lastMessageAt } = activity.conversation;
   const name = visitorLabel(visitor, t);
-  const age = ageLabel(lastMessageAt, now, locale, t);
   const preview = rowPreview(activity, user.id, t);
   const isUnread = unreadForTeam > 0;
   // Offline, we cannot know who is still there.
@@ -72,7 +69,7 @@ const RowFace = memo(function RowFace(props: Props & { activity: RowActivity }):
             {name}
           </Text>
           <Text variant="caption" tone={isOpen ? 'secondary' : 'faint'}>
-            {age}
+            <Age timestamp={lastMessageAt} />
           </Text>
         </View>
         <View style={styles.line}>
@@ -112,6 +109,12 @@ const RowFace = memo(function RowFace(props: Props & { activity: RowActivity }):
     </Pressable>
   );
 });
+
+function Age({ timestamp }: { timestamp: string }): string {
+  const t = useStrings();
+  const locale = useLocale();
+  return useByTheClock((now) => ageLabel(timestamp, now, locale, t));
+}
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   row: {

@@ -1,5 +1,5 @@
 import type { OutboxState } from '@live-chat/sync';
-import { useDeferredValue, useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -35,11 +35,7 @@ export function ThreadTail({
   );
   useLayoutEffect(onQueueDrawn, [onQueueDrawn, queued]);
 
-  // The list takes a stored reply a moment after the queue lets go of it.
-  const leaving = useDeferredValue(queued).filter(
-    (entry) => !queued.some(({ clientId }) => clientId === entry.clientId),
-  );
-  const rows = buildTail(source, [...leaving, ...queued]);
+  const rows = buildTail(source, queued);
   return (
     <>
       {rows.map((row) => (

@@ -1,5 +1,5 @@
 import type { Thread } from '@live-chat/sync';
-import { memo, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../../components/EmptyState';
@@ -24,8 +24,7 @@ interface Props {
 export const Transcript = memo(function Transcript({ conversationId, thread }: Props) {
   const styles = useStyles();
   const unreadAfter = useUnreadAtOpening(conversationId);
-  // Arrivals are drawn between keystrokes, and those that come together in one go.
-  const history = useDeferredValue(useHistory(thread, unreadAfter));
+  const history = useHistory(thread, unreadAfter);
   const { isReady, messages, older, loadOlder } = history;
   const hasOnlyQueued = useStore(
     useTeamClient().outbox.store,

@@ -2,8 +2,8 @@ import type { Message } from '@live-chat/protocol';
 import type { Thread } from '@live-chat/sync';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
-import { useStore } from 'zustand';
 import { useIsOffline } from '../useIsOffline';
+import { useThreadState } from './useThreadState';
 
 /** The list is at rest when it has not moved for this long. */
 const REST_MS = 150;
@@ -26,7 +26,7 @@ export interface History {
  * screenful is held likewise, so that a long thread opens as fast as a short one.
  */
 export function useHistory(thread: Thread, unreadAfter: number | null): History {
-  const { messages, hasOlder, status } = useStore(thread.store);
+  const { messages, hasOlder, status } = useThreadState(thread);
   const isOffline = useIsOffline();
   const [heldBelow, setHeldBelow] = useState(() => startOfScreenful(messages, unreadAfter));
   const [hasFailed, setFailed] = useState(false);
