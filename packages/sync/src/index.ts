@@ -1,4 +1,6 @@
 export type { DraftsState } from './drafts';
+export * from './format-price';
+export * from './is-composing';
 export type { LinkState } from './link';
 export type { OutboxEntry, OutboxState, SendFailure } from './outbox';
 export * from './ports';

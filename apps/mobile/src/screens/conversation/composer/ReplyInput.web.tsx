@@ -1,9 +1,7 @@
+import { isComposing } from '@live-chat/sync';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useReplyInputProps, type ReplyInputProps } from './useReplyInputProps';
-
-/** Safari ends a composition before its Enter arrives, and marks that key with this code. */
-const IME_KEY_CODE = 229;
 
 export function ReplyInput({ inputRef, onSend, ...props }: ReplyInputProps): ReactElement {
   const fit = (): void => {
@@ -31,14 +29,8 @@ export function ReplyInput({ inputRef, onSend, ...props }: ReplyInputProps): Rea
   );
 }
 
-function isSendKey(press: {
-  key: string;
-  shiftKey?: boolean;
-  isComposing?: boolean;
-  keyCode?: number;
-}): boolean {
-  const isForIme = press.isComposing === true || press.keyCode === IME_KEY_CODE;
-  return press.key === 'Enter' && !press.shiftKey && !isForIme;
+function isSendKey(press: { key: string; shiftKey?: boolean; isComposing?: boolean }): boolean {
+  return press.key === 'Enter' && !press.shiftKey && !isComposing(press);
 }
 
 function fitToText(box: HTMLTextAreaElement): void {
