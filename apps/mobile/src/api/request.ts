@@ -1,6 +1,7 @@
 import { ApiError, type ErrorBody, type TokenPair } from '@live-chat/protocol';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { ServerUnreachable } from './server-unreachable';
+import { needsHttps } from '../config/server-address';
+import { HttpsNeeded, ServerUnreachable } from './server-unreachable';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const NO_CONTENT = 204;
@@ -19,6 +20,7 @@ export async function request<Body>(config: AxiosRequestConfig): Promise<AxiosRe
 
 function rethrow(error: unknown): never {
   if (!axios.isAxiosError<{ error?: Partial<ErrorBody> } | null>(error)) throw error;
+  if (!error.response && needsHttps(error.config?.baseURL ?? '')) throw new HttpsNeeded();
   const { code, message = '', retryAfterMs, reason } = error.response?.data?.error ?? {};
   throw typeof code === 'string'
     ? new ApiError(code, message, retryAfterMs, reason)

@@ -4,3 +4,6 @@ export class ServerUnreachable extends Error {
     super('The server did not answer');
   }
 }
+
+/** The phone refused to make the call, because it would not be encrypted. */
+export class HttpsNeeded extends ServerUnreachable {}

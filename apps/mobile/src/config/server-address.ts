@@ -22,3 +22,12 @@ export const DEFAULT_SERVER =
   CAN_CHOOSE_SERVER || __DEV__
     ? parseServerAddress(process.env.EXPO_PUBLIC_SERVER_URL ?? '')
     : location.origin;
+
+/** What iOS counts as local: an IP address, a name with no dot, or one that ends in `.local`. */
+const LOCAL_HOST = /^([\d.]+|[^.]+|.+\.local)$/;
+
+/** Whether the phone's system keeps a release build from calling this server at all. */
+export function needsHttps(server: string): boolean {
+  if (__DEV__ || Platform.OS === 'web' || !server.startsWith('http:')) return false;
+  return Platform.OS === 'android' || !LOCAL_HOST.test(new URL(server).hostname);
+}
