@@ -1,5 +1,6 @@
 import type { Card, Conversation } from '@live-chat/protocol';
 import type { Locator, Page } from '@playwright/test';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { ApiClient, TestUser } from '../apps/server/test/support/api-client';
 import { AppPage } from './support/app-page';
 import { expect, test as base } from './support/fixtures';
@@ -168,6 +169,26 @@ test('at the bottom, a burst that ends in a tall card shows all of the card', as
   const answer = page.getByRole('article', { name: 'Agent' }).last();
   await expect(answer).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: /^Jump to latest/ })).toBeHidden();
+});
+
+test('a slow device draws a long stream to its end while the owner types', async ({
+  app,
+  page,
+  visitor,
+}) => {
+  await visitor.send('Hello');
+  await app.openConversation('Lucía');
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+
+  const typed = 'It is on its way and should reach you tomorrow.';
+  const typing = app.replyBox.pressSequentially(typed, { delay: 50, timeout: 90_000 });
+  for (let line = 1; line <= 150; line++)
+    await Promise.all([visitor.send(`Line ${line}`), pause(30)]);
+  await typing;
+
+  await expect(app.message('Line 150')).toBeInViewport();
+  await expect(app.replyBox).toHaveValue(typed);
 });
 
 test('the document holds the messages in reading order after scrolling', async ({

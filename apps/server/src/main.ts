@@ -26,8 +26,10 @@ async function start(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void server.close().then(() => process.exit()));
   console.log(`Live chat is ready at ${server.url}/app/`);
-  if (!server.context.settings.smtpUrl)
-    console.log('SMTP_URL is not set, so sign-in links are printed here.');
+  const { smtpUrl, trustedProxies } = server.context.settings;
+  if (server.url.startsWith('https:') && trustedProxies.length === 0)
+    console.log('TRUSTED_PROXIES is not set, so all clients share the proxy’s rate limits.');
+  if (!smtpUrl) console.log('SMTP_URL is not set, so sign-in links are printed here.');
 }
 
 const program = new Command('live-chat-widget')

@@ -57,6 +57,8 @@ export class TeamClient extends ChatClient<TeamEvents> {
     this.sites.store.subscribe(({ items }, before) => this.dropLostSites(items, before.items));
     this.conversations.store.subscribe((rows, before) => {
       this.prefetch.ensure(PREFETCH_DELAY_MS);
+      // It may have been erased, and then its words must leave the device too.
+      if (rows.size < before.size) this.threads.forget((id) => before.has(id) && !rows.has(id));
       const needsRecount = [...rows].some(([id, row]) => mayChangeCounts(before.get(id), row));
       if (needsRecount) this.recount.ensure(RECOUNT_DELAY_MS);
     });

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
+import { buildRows } from './build-rows';
 import { HistoryEdge } from './HistoryEdge';
 import { JumpButton } from './JumpButton';
 import { lowestOnScreen } from './lowest-on-screen';
@@ -18,7 +19,7 @@ import { ThreadTail } from './ThreadTail';
 import { useFollowLatest } from './useFollowLatest';
 import type { History } from './useHistory';
 import { useReadingPlace } from './useReadingPlace';
-import { useRows, useRowSource } from './useRows';
+import { useRowSource, useSteadyRows } from './useRows';
 
 const LOAD_OLDER_WITHIN_SCREENS = 2;
 /** Half the web's default: every row drawn is measured again for each new message. */
@@ -50,7 +51,7 @@ export const MessageList = memo(function MessageList({
   const [showsOriginals, setShowsOriginals] = useState(false);
   const hasOlder = older !== 'none';
   const source = useRowSource(conversationId, { messages, hasOlder, unreadAfter, showsOriginals });
-  const rows = useRows(source);
+  const rows = useSteadyRows(useMemo(() => buildRows(source), [source]));
   const openingIndex = firstUnreadIndex(rows, unreadAfter);
 
   const list = useRef<FlashListRef<Row>>(null);

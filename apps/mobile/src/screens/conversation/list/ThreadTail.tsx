@@ -8,6 +8,7 @@ import { Typists } from '../messages/Typists';
 import { buildTail } from './build-rows';
 import type { RowSource } from './rows';
 import { RowView, useColumnStyles } from './RowView';
+import { useSteadyRows } from './useRows';
 
 interface Props {
   conversationId: string;
@@ -35,7 +36,7 @@ export function ThreadTail({
   );
   useLayoutEffect(onQueueDrawn, [onQueueDrawn, queued]);
 
-  const rows = buildTail(source, queued);
+  const rows = useSteadyRows(buildTail(source, queued));
   return (
     <>
       {rows.map((row) => (

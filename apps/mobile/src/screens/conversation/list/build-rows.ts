@@ -1,7 +1,15 @@
 import type { Message } from '@live-chat/protocol';
 import type { OutboxEntry } from '@live-chat/sync';
 import { startOfDay } from 'date-fns/startOfDay';
-import { isUnread, seqOf, type ChangeRow, type MessageRow, type Row, type RowSource } from './rows';
+import {
+  captionOf,
+  isUnread,
+  seqOf,
+  type ChangeRow,
+  type MessageRow,
+  type Row,
+  type RowSource,
+} from './rows';
 
 const GROUP_GAP_MS = 5 * 60_000;
 const END: Row = { kind: 'end', key: 'end' };
@@ -35,7 +43,13 @@ export function buildTail(source: RowSource, queued: readonly OutboxEntry[]): Ro
     { ...source, messages: messages.slice(-1), hasOlder: true, unreadAfter: null },
     unsent,
   );
-  return seqOf(rows[0]) === undefined ? rows : rows.slice(1);
+  if (seqOf(rows[0]) === undefined) return rows;
+  // Under one key, the caption stays as it is while its group grows.
+  return rows
+    .slice(1)
+    .map((row, index) =>
+      index === 0 && row.kind === 'caption' ? { ...row, key: 'caption' } : row,
+    );
 }
 
 /**
@@ -45,10 +59,7 @@ export function buildTail(source: RowSource, queued: readonly OutboxEntry[]): Ro
 function splitOffCaption(row: Row): Row[] {
   const isPlain = row.kind === 'message' && ['visitor', 'self'].includes(row.author);
   if (!isPlain || !row.endsGroup || row.delivery === 'failed') return [row];
-  return [
-    { ...row, endsGroup: false },
-    { ...row, kind: 'caption', key: `caption:${row.key}` },
-  ];
+  return [{ ...row, endsGroup: false }, captionOf(row)];
 }
 
 function arrange(source: RowSource, queued: readonly OutboxEntry[]): Row[] {

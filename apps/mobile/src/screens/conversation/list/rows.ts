@@ -1,5 +1,6 @@
 import type { Locale, Message, StateChange } from '@live-chat/protocol';
 import type { OutboxEntry } from '@live-chat/sync';
+import { clockTime } from '../messages/clock-time';
 
 export type Delivery = 'queued' | 'failed' | 'sent' | 'seen';
 
@@ -19,7 +20,14 @@ export interface MessageRow {
   endsGroup: boolean;
 }
 
-export type CaptionRow = Omit<MessageRow, 'kind'> & { kind: 'caption' };
+/** Only what a caption says, so that it is unchanged while that is. */
+export interface CaptionRow extends Pick<MessageRow, 'key' | 'translation' | 'delivery'> {
+  kind: 'caption';
+  name: string | null;
+  time: string | null;
+  language: string;
+  isEmailed: boolean;
+}
 
 export interface ChangeRow {
   kind: 'change';
@@ -48,6 +56,19 @@ export interface RowSource {
   locale: Locale;
   showsOriginals: boolean;
   isOffline: boolean;
+}
+
+export function captionOf({ key, author, stored, translation, delivery }: MessageRow): CaptionRow {
+  return {
+    kind: 'caption',
+    key: `caption:${key}`,
+    name: author === 'teammate' ? (stored?.memberName ?? null) : null,
+    time: stored && author !== 'agent' ? clockTime(stored.createdAt) : null,
+    language: stored?.sourceLang ?? '',
+    isEmailed: Boolean(stored?.emailedAt),
+    translation,
+    delivery,
+  };
 }
 
 export function seqOf(row: Row | undefined): number | undefined {

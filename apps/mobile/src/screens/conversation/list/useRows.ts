@@ -3,7 +3,7 @@ import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { useLocale } from '../../../i18n';
 import { useConversation } from '../useConversation';
 import { useIsOffline } from '../useIsOffline';
-import { buildRows, reuseRows } from './build-rows';
+import { reuseRows } from './build-rows';
 import type { Row, RowSource } from './rows';
 
 export function useRowSource(
@@ -30,9 +30,10 @@ export function useRowSource(
   );
 }
 
-export function useRows(source: RowSource): readonly Row[] {
+/** Each row keeps its identity for as long as it is unchanged. */
+export function useSteadyRows(built: readonly Row[]): readonly Row[] {
   const drawn = useRef<readonly Row[]>([]);
-  const rows = useMemo(() => reuseRows(drawn.current, buildRows(source)), [source]);
+  const rows = useMemo(() => reuseRows(drawn.current, built), [built]);
   useLayoutEffect(() => {
     drawn.current = rows;
   }, [rows]);

@@ -1,4 +1,5 @@
 import type { Card, ProductCard } from '@live-chat/protocol';
+import { formatPrice } from '@live-chat/sync';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Card as Box } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { formatMoney, useLocale, useStrings, type Translate } from '../../../i18n';
+import { useLocale, useStrings, type Translate } from '../../../i18n';
 import { makeStyles, useTheme } from '../../../theme';
 import { isWebAddress, openWebAddress } from '../web-links';
 
@@ -43,7 +44,7 @@ function Product({ product }: { product: ProductCard }): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
   const { colors } = useTheme();
-  const { title, price, currency, imageUrl, pageUrl } = product;
+  const { title, imageUrl, pageUrl } = product;
   return (
     <Box style={styles.product}>
       <View aria-hidden style={styles.photoFrame}>
@@ -57,7 +58,7 @@ function Product({ product }: { product: ProductCard }): ReactElement {
           {title}
         </Text>
         <Text selectable variant="small">
-          {formatMoney(price, currency, locale)}
+          {formatPrice(product, locale)}
         </Text>
         <Text variant="caption" tone={product.inStock ? 'faint' : 'error'}>
           {describeStock(product, t)}

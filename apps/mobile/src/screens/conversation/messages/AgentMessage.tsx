@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useStrings } from '../../../i18n';
 import { makeStyles } from '../../../theme';
+import { captionOf } from '../list/rows';
 import { AgentCards } from './AgentCards';
 import { Caption, type MessageProps } from './Caption';
 import { MarkdownText } from './markdown';
@@ -32,7 +33,9 @@ export function AgentMessage({ row, onToggleOriginals }: MessageProps): ReactEle
         plain
       )}
       {stored?.cards && <AgentCards cards={stored.cards} />}
-      {row.translation !== 'none' && <Caption row={row} onToggleOriginals={onToggleOriginals} />}
+      {row.translation !== 'none' && (
+        <Caption row={captionOf(row)} onToggleOriginals={onToggleOriginals} />
+      )}
     </View>
   );
 }

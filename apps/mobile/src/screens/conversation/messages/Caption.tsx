@@ -7,7 +7,6 @@ import { useStrings, type Translate } from '../../../i18n';
 import { makeStyles, useTheme } from '../../../theme';
 import type { CaptionRow, MessageRow } from '../list/rows';
 import { CaptionAction } from './CaptionAction';
-import { clockTime } from './clock-time';
 
 const ICONS = { queued: 'clock', failed: 'alert', sent: 'check', seen: 'double-check' } as const;
 
@@ -16,20 +15,20 @@ export interface MessageProps {
   onToggleOriginals: () => void;
 }
 
-type Props = Omit<MessageProps, 'row'> & { row: MessageRow | CaptionRow };
+type Props = Omit<MessageProps, 'row'> & { row: CaptionRow };
 
 /** The small line under a group: who, when, how far it got, and whether it is translated. */
 export function Caption({ row, onToggleOriginals }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { author, stored, delivery, translation } = row;
+  const { name, time, isEmailed, delivery, translation } = row;
   const canToggle = translation === 'shown' || translation === 'hidden';
   const facts = [
-    author === 'teammate' && stored?.memberName,
-    author !== 'agent' && stored && clockTime(stored.createdAt),
+    name,
+    time,
     translationNote(row, t),
-    stored?.emailedAt && t('conversation.delivery.emailed'),
+    isEmailed && t('conversation.delivery.emailed'),
     delivery && t(`conversation.delivery.${delivery}`),
   ].filter((fact) => typeof fact === 'string');
 
@@ -54,11 +53,11 @@ export function Caption({ row, onToggleOriginals }: Props): ReactElement {
   );
 }
 
-function translationNote({ translation, stored }: Props['row'], t: Translate): string | null {
+function translationNote({ translation, language }: CaptionRow, t: Translate): string | null {
   if (translation === 'none') return null;
   if (translation === 'failed') return t('conversation.translation.failed');
   if (translation === 'hidden') return t('conversation.translation.original');
-  const source = LOCALES.find((locale) => locale === primaryLanguage(stored?.sourceLang ?? ''));
+  const source = LOCALES.find((locale) => locale === primaryLanguage(language));
   return t(`conversation.translation.from.${source ?? 'another'}`);
 }
 

@@ -4,6 +4,7 @@ import { AttachmentView } from '../../../attachments/AttachmentView';
 import { QueuedFileView } from '../../../attachments/QueuedFileView';
 import { useStrings } from '../../../i18n';
 import { makeStyles } from '../../../theme';
+import { captionOf } from '../list/rows';
 import { Caption, type MessageProps } from './Caption';
 import { FailureCaption } from './FailureCaption';
 import { Pill } from './Pill';
@@ -41,7 +42,7 @@ export function PersonMessage({ row, onToggleOriginals }: MessageProps): ReactEl
       {queued?.failure ? (
         <FailureCaption clientId={queued.clientId} failure={queued.failure} />
       ) : (
-        row.endsGroup && <Caption row={row} onToggleOriginals={onToggleOriginals} />
+        row.endsGroup && <Caption row={captionOf(row)} onToggleOriginals={onToggleOriginals} />
       )}
     </View>
   );
