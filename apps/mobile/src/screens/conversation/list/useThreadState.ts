@@ -20,9 +20,10 @@ export function useThreadState(thread: Thread): ThreadState {
         drawnAt = performance.now();
         draw();
       };
-      const unsubscribe = thread.store.subscribe(() => {
+      const unsubscribe = thread.store.subscribe((_state, before) => {
         // A reply must reach the list before it leaves the queue.
-        if (outbox.store.getState().entries.length > 0) draw();
+        const hasQueued = outbox.store.getState().entries.length > 0;
+        if (hasQueued || before.status !== 'ready') draw();
         else
           timer ??= setTimeout(drawNow, Math.max(0, drawnAt + DRAW_EVERY_MS - performance.now()));
       });
