@@ -17,15 +17,24 @@ interface Props {
 }
 
 /** Asks before something that cannot be undone. It is open for as long as it is drawn. */
-export function ConfirmSheet(props: Props): ReactElement {
-  const { title, detail, confirmLabel, call, onConfirm, onClose } = props;
+export function ConfirmSheet({ title, ...question }: Props): ReactElement {
+  return (
+    <Sheet visible title={title} onClose={question.onClose}>
+      <Confirmation {...question} />
+    </Sheet>
+  );
+}
+
+/** For a sheet that is already open: iOS presents no modal while it dismisses another. */
+export function Confirmation(props: Omit<Props, 'title'>): ReactElement {
+  const { detail, confirmLabel, call, onConfirm, onClose } = props;
   const t = useStrings();
   return (
-    <Sheet visible title={title} onClose={onClose}>
+    <>
       <Text tone="secondary">{detail}</Text>
       <InlineError error={call.error} />
       <Button variant="danger" label={confirmLabel} busy={call.isPending} onPress={onConfirm} />
       <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
-    </Sheet>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { ApiError, ERROR_STATUS, LIMITS, type ErrorCode } from '@live-chat/protocol';
-import { ServerUnreachable } from '../api/server-unreachable';
+import { HttpsNeeded, ServerUnreachable } from '../api/server-unreachable';
 import type { Translate } from './translator';
 
 const limits = {
@@ -15,5 +15,6 @@ export function describeErrorCode(code: ErrorCode, t: Translate): string {
 /** A sentence for anything that was thrown. */
 export function describeError(error: unknown, t: Translate): string {
   if (error instanceof ApiError) return describeErrorCode(error.code, t);
+  if (error instanceof HttpsNeeded) return t('errors.httpsNeeded');
   return t(error instanceof ServerUnreachable ? 'errors.unreachable' : 'errors.unexpected');
 }

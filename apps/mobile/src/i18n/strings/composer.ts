@@ -16,6 +16,7 @@ export const composerStrings = defineStrings({
     notSaved: 'Not sent: this device could not save the reply. Free some space and send it again.',
     fileTooLarge: '%{name} is too large. A file can be up to %{maxSize}.',
     fileUnreadable: '%{name} is empty or could not be read.',
+    fileLost: '%{name} was not sent before the app closed. Attach it again.',
     tooManyFiles: 'Up to %{maxFiles} files at a time. Send these, then attach the rest.',
     pickFailed: 'That could not be attached. Try again, or choose another file.',
   },
@@ -35,6 +36,8 @@ export const composerStrings = defineStrings({
       'Non envoyé : cet appareil n’a pas pu enregistrer la réponse. Libérez de l’espace et renvoyez-la.',
     fileTooLarge: '%{name} est trop volumineux. Un fichier peut faire jusqu’à %{maxSize}.',
     fileUnreadable: '%{name} est vide ou illisible.',
+    fileLost:
+      '%{name} n’a pas été envoyé avant la fermeture de l’application. Joignez-le de nouveau.',
     tooManyFiles:
       'Jusqu’à %{maxFiles} fichiers à la fois. Envoyez ceux-ci, puis joignez les autres.',
     pickFailed: 'Impossible de joindre cet élément. Réessayez ou choisissez un autre fichier.',
@@ -55,6 +58,7 @@ export const composerStrings = defineStrings({
       'No se envió: este dispositivo no pudo guardar la respuesta. Libera espacio y envíala de nuevo.',
     fileTooLarge: '%{name} es demasiado grande. Un archivo puede ocupar hasta %{maxSize}.',
     fileUnreadable: '%{name} está vacío o no se pudo leer.',
+    fileLost: '%{name} no se envió antes de cerrarse la aplicación. Adjúntalo de nuevo.',
     tooManyFiles: 'Hasta %{maxFiles} archivos a la vez. Envía estos y luego adjunta el resto.',
     pickFailed: 'No se pudo adjuntar. Inténtalo de nuevo o elige otro archivo.',
   },
@@ -74,6 +78,8 @@ export const composerStrings = defineStrings({
       'Nicht gesendet: Dieses Gerät konnte die Antwort nicht speichern. Bitte Speicher freigeben und erneut senden.',
     fileTooLarge: '%{name} ist zu groß. Eine Datei darf bis zu %{maxSize} groß sein.',
     fileUnreadable: '%{name} ist leer oder nicht lesbar.',
+    fileLost:
+      '%{name} wurde nicht gesendet, bevor die App geschlossen wurde. Bitte erneut anhängen.',
     tooManyFiles:
       'Bis zu %{maxFiles} Dateien auf einmal. Erst diese senden, dann den Rest anhängen.',
     pickFailed:
@@ -95,6 +101,7 @@ export const composerStrings = defineStrings({
       'Non inviata: questo dispositivo non ha potuto salvare la risposta. Libera spazio e inviala di nuovo.',
     fileTooLarge: '%{name} è troppo grande. Un file può arrivare a %{maxSize}.',
     fileUnreadable: '%{name} è vuoto o illeggibile.',
+    fileLost: '%{name} non è stato inviato prima della chiusura dell’app. Allegalo di nuovo.',
     tooManyFiles: 'Fino a %{maxFiles} file alla volta. Invia questi, poi allega gli altri.',
     pickFailed: 'Impossibile allegarlo. Riprova o scegli un altro file.',
   },
@@ -114,6 +121,7 @@ export const composerStrings = defineStrings({
       'Não enviada: este dispositivo não conseguiu guardar a resposta. Liberte espaço e envie-a de novo.',
     fileTooLarge: '%{name} é demasiado grande. Um ficheiro pode ter até %{maxSize}.',
     fileUnreadable: '%{name} está vazio ou não pôde ser lido.',
+    fileLost: '%{name} não foi enviado antes de a aplicação fechar. Anexe-o de novo.',
     tooManyFiles: 'Até %{maxFiles} ficheiros de cada vez. Envie estes e depois anexe os restantes.',
     pickFailed: 'Não foi possível anexar. Tente de novo ou escolha outro ficheiro.',
   },

@@ -3,6 +3,8 @@ import { defineStrings } from '../define-strings';
 export const errorStrings = defineStrings({
   en: {
     unreachable: 'Can’t reach the server. Check your connection.',
+    httpsNeeded:
+      'This phone only connects to servers that use HTTPS. Use an address that starts with https://.',
     unexpected: 'Something went wrong. Try again.',
     invalid_input: 'Some of this isn’t valid. Check it and try again.',
     invalid_sign_in: 'This link or code is wrong, used or expired.',
@@ -26,6 +28,8 @@ export const errorStrings = defineStrings({
   },
   fr: {
     unreachable: 'Serveur injoignable. Vérifiez votre connexion.',
+    httpsNeeded:
+      'Ce téléphone ne se connecte qu’aux serveurs en HTTPS. Utilisez une adresse qui commence par https://.',
     unexpected: 'Une erreur est survenue. Réessayez.',
     invalid_input: 'Une information n’est pas valide. Vérifiez et réessayez.',
     invalid_sign_in: 'Ce lien ou ce code est incorrect, déjà utilisé ou expiré.',
@@ -49,6 +53,8 @@ export const errorStrings = defineStrings({
   },
   es: {
     unreachable: 'No se puede conectar con el servidor. Revisa tu conexión.',
+    httpsNeeded:
+      'Este teléfono solo se conecta a servidores con HTTPS. Usa una dirección que empiece por https://.',
     unexpected: 'Algo salió mal. Inténtalo de nuevo.',
     invalid_input: 'Algún dato no es válido. Revísalo e inténtalo de nuevo.',
     invalid_sign_in: 'Este enlace o código es incorrecto, ya se usó o caducó.',
@@ -72,6 +78,8 @@ export const errorStrings = defineStrings({
   },
   de: {
     unreachable: 'Server nicht erreichbar. Prüfe deine Verbindung.',
+    httpsNeeded:
+      'Dieses Telefon verbindet sich nur mit Servern, die HTTPS nutzen. Verwende eine Adresse, die mit https:// beginnt.',
     unexpected: 'Etwas ist schiefgelaufen. Versuche es erneut.',
     invalid_input: 'Eine Angabe ist ungültig. Bitte prüfe sie.',
     invalid_sign_in: 'Dieser Link oder Code ist falsch, benutzt oder abgelaufen.',
@@ -95,6 +103,8 @@ export const errorStrings = defineStrings({
   },
   it: {
     unreachable: 'Server non raggiungibile. Controlla la connessione.',
+    httpsNeeded:
+      'Questo telefono si collega solo a server con HTTPS. Usa un indirizzo che inizi con https://.',
     unexpected: 'Qualcosa è andato storto. Riprova.',
     invalid_input: 'Un dato non è valido. Controlla e riprova.',
     invalid_sign_in: 'Questo link o codice è errato, già usato o scaduto.',
@@ -118,6 +128,8 @@ export const errorStrings = defineStrings({
   },
   pt: {
     unreachable: 'Não foi possível contactar o servidor. Verifique a ligação.',
+    httpsNeeded:
+      'Este telemóvel só se liga a servidores com HTTPS. Use um endereço que comece por https://.',
     unexpected: 'Algo correu mal. Tente de novo.',
     invalid_input: 'Há dados inválidos. Verifique e tente de novo.',
     invalid_sign_in: 'Este link ou código está errado, já foi usado ou expirou.',

@@ -2,7 +2,7 @@ import type { Membership } from '@live-chat/protocol';
 import { useState, type ReactElement } from 'react';
 import { assignSites, removeMember } from '../../api/members';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Confirmation } from '../../components/ConfirmSheet';
 import { InlineError } from '../../components/InlineError';
 import { Sheet } from '../../components/Sheet';
 import { useTeamWrite } from '../../hooks/useTeam';
@@ -24,14 +24,15 @@ export function MemberSheet({ member, onClose }: Props): ReactElement {
 
   if (isRemoving) {
     return (
-      <ConfirmSheet
-        title={email}
-        detail={t('team.removeDetail')}
-        confirmLabel={t('common.remove')}
-        call={remove}
-        onConfirm={() => remove.mutate(userId, { onSuccess: onClose })}
-        onClose={() => setRemoving(false)}
-      />
+      <Sheet visible title={email} onClose={onClose}>
+        <Confirmation
+          detail={t('team.removeDetail')}
+          confirmLabel={t('common.remove')}
+          call={remove}
+          onConfirm={() => remove.mutate(userId, { onSuccess: onClose })}
+          onClose={() => setRemoving(false)}
+        />
+      </Sheet>
     );
   }
   return (
