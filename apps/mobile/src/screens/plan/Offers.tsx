@@ -1,11 +1,12 @@
 import { PAID_PLAN_IDS, PLANS, type Offer, type PaidPlanId } from '@live-chat/protocol';
+import { formatPrice } from '@live-chat/sync';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { usePlan } from '../../hooks/usePlan';
-import { formatMoney, useLocale, useStrings } from '../../i18n';
+import { useLocale, useStrings } from '../../i18n';
 import { describeLimit } from './describe-limit';
 import type { Storefront } from './useStorefront';
 
@@ -57,7 +58,7 @@ function PlanCard({ plan, offers, store }: Props & { plan: PaidPlanId }): ReactE
     <Section title={name} detail={limits.join('\n')}>
       {ordered && <OrderStatus store={store} />}
       {offers.map((offer) => {
-        const price = formatMoney(offer.price, offer.currency, locale);
+        const price = formatPrice(offer, locale);
         const label = t(`plan.price.${offer.period}`, { price });
         return (
           <Button
