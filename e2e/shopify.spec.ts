@@ -1,4 +1,4 @@
-import { accountOf, connectLink } from '../apps/server/test/support/merchant';
+import { accountOf, confirmShop, connectLink } from '../apps/server/test/support/merchant';
 import { SHOPIFY_ENV, ShopifyStore } from '../apps/server/test/support/shopify-store';
 import { expectAccessible } from './support/accessibility';
 import { AppPage } from './support/app-page';
@@ -26,6 +26,10 @@ test('a merchant installs the app and starts a trial, inside the admin', async (
 }) => {
   await page.goto(store.appInAdmin);
   const frame = page.frameLocator('iframe');
+  await frame.getByRole('button', { name: 'Send the link' }).click();
+  await expect(frame.getByRole('status')).toContainText(`sent to ${store.email}`);
+  await confirmShop(server, store.email);
+  await frame.getByRole('link', { name: 'I have confirmed' }).click();
   await expect(frame.getByText(`Sign in as ${store.email}`)).toBeVisible();
   await expect(frame.getByRole('link', { name: 'Turn on the bubble' })).toHaveAttribute(
     'href',

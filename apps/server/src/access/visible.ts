@@ -3,18 +3,25 @@ import type { Context } from '../context';
 import { noSuchConversation } from '../conversations/draft';
 import { findConversation } from '../conversations/reads';
 import type { Actor } from '../http/guard';
-import { requireSiteAccess, siteAccess } from './site-access';
+import { requireSiteAccess, siteAccess, type SiteAccess } from './site-access';
 
 /** All the sites that a caller may see, or the one asked for, which is refused if they may not. */
-export async function visibleSiteIds(
+export async function visibleSites(
   { db, now }: Context,
   { userId, accountId }: Actor,
   siteId?: string,
-): Promise<string[]> {
-  const sites = siteId
+): Promise<SiteAccess[]> {
+  return siteId
     ? [await requireSiteAccess(db, { userId, accountId, siteId }, now())]
-    : await siteAccess(db, { userIds: [userId], accountId }, now());
-  return sites.map((site) => site.siteId);
+    : siteAccess(db, { userIds: [userId], accountId }, now());
+}
+
+export async function visibleSiteIds(
+  context: Context,
+  actor: Actor,
+  siteId?: string,
+): Promise<string[]> {
+  return (await visibleSites(context, actor, siteId)).map((site) => site.siteId);
 }
 
 /** Someone else's conversation gets the same answer as one that does not exist. */

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, type ApiKey, type CreatedApiKey } from '@live-chat/protocol';
 import { DEVELOPER_LIMITS } from '@live-chat/protocol/schemas';
 import { ownedAccountId } from '../access/owned-account';
+import { lockAccount } from '../accounts/lock-account';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
 import { API_KEY_MARK } from '../identity/callers';
 import { randomToken } from '../identity/secret';
-import { lockAccount } from '../team/lock-account';
 
 const PREFIX_LENGTH = API_KEY_MARK.length + 8;
 

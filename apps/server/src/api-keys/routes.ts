@@ -3,6 +3,7 @@ import {
   createdApiKeySchema,
   idSchema,
   newApiKeySchema,
+  onePage,
   pageSchema,
 } from '@live-chat/protocol/schemas';
 import { z } from 'zod';
@@ -23,10 +24,7 @@ export const apiKeyRoutes: Feature = (app, context) => {
         response: { 200: pageSchema(apiKeySchema) },
       },
     },
-    async (request) => ({
-      items: await listApiKeys(context.db, userOf(request).userId),
-      nextCursor: null,
-    }),
+    async (request) => onePage(await listApiKeys(context.db, userOf(request).userId)),
   );
 
   app.post(

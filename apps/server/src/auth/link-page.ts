@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../context';
 import { html } from '../html/html';
-import { browserLocale, sendPage } from '../html/page';
+import { browserLocale, sendNotice } from '../html/page';
 import type { App } from '../http/app';
 import { SIGN_IN_STRINGS } from './strings';
 
@@ -20,13 +20,10 @@ export function linkPageRoute(app: App, { publicUrl }: Context): void {
       const locale = browserLocale(request);
       const t = SIGN_IN_STRINGS[locale];
       const appLink = `livechat://sign-in?token=${token}&server=${encodeURIComponent(publicUrl())}`;
-      const body = html`<main class="notice">
-        <h1>${t.title}</h1>
-        <p>${t.chooseWhere}</p>
+      const body = html`<p>${t.chooseWhere}</p>
         <a class="button primary" href="/app/sign-in#token=${token}">${t.continueInBrowser}</a>
-        <a class="button" href="${appLink}">${t.openApp}</a>
-      </main>`;
-      return sendPage(reply, publicUrl(), { locale, title: t.title, body });
+        <a class="button" href="${appLink}">${t.openApp}</a>`;
+      return sendNotice(reply, publicUrl(), { locale, title: t.title, body });
     },
   );
 }

@@ -9,24 +9,17 @@ import {
   type Offer,
   type Purchase,
 } from '@live-chat/protocol';
+import { lockAccount } from '../accounts/lock-account';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
 import type { TeamTables } from '../db/tables/team';
 import { transact } from '../db/transaction';
-import { lockAccount } from '../team/lock-account';
 import { DAY_MS, isoAfter } from '../time';
-import { isLocalAddress } from './local-address';
 import { writePlan } from './set-plan';
 
 const PERIOD_DAYS: Record<BillingPeriod, number> = { monthly: 31, yearly: 366 };
 
-/** They take no money, so a server that the public can reach grants none unless it is told to. */
-function allowsTestPurchases({ settings, publicUrl }: Context): boolean {
-  return settings.testPurchases ?? isLocalAddress(publicUrl());
-}
-
-export function listOffers(context: Context): Offer[] {
-  if (!allowsTestPurchases(context)) return [];
+export function listOffers(): Offer[] {
   return PAID_PLAN_IDS.flatMap((planId) =>
     BILLING_PERIODS.map((period) => ({
       planId,
@@ -39,8 +32,6 @@ export function listOffers(context: Context): Offer[] {
 
 /** Returns the account's id. */
 async function lockBuyer(context: Context, tx: Tx, ownerUserId: string): Promise<string> {
-  if (!allowsTestPurchases(context))
-    throw new ApiError('forbidden', 'Test purchases are switched off on this server');
   const account = await lockAccount(tx, { ownerUserId });
   if (isBilledByShopify(account, context.now()))
     throw new ApiError('forbidden', 'This plan is billed by Shopify, and is changed there');

@@ -2,13 +2,13 @@ import { EventEmitter } from 'node:events';
 import { isBilledByShopify, PLAN_IDS } from '@live-chat/protocol';
 import { emailSchema } from '@live-chat/protocol/schemas';
 import { z } from 'zod';
+import { lockAccount } from '../accounts/lock-account';
 import type { ServerEvents } from '../context';
 import { openDatabase, type Tx } from '../db/database';
 import { transact } from '../db/transaction';
 import { createApp } from '../http/app';
 import { JobQueue } from '../jobs/job-queue';
 import type { Settings } from '../settings';
-import { lockAccount } from '../team/lock-account';
 import { planNoticeJob, writePlan, type PlanContext } from './set-plan';
 
 const argumentsSchema = z.tuple([emailSchema, z.enum(PLAN_IDS), z.iso.date().optional()]);

@@ -8,12 +8,12 @@ import {
 } from '@live-chat/protocol';
 import { DEVELOPER_LIMITS } from '@live-chat/protocol/schemas';
 import { ownedAccountId } from '../access/owned-account';
+import { lockAccount } from '../accounts/lock-account';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { ChannelRow } from '../db/tables/developer';
 import { transact } from '../db/transaction';
 import { seal, unseal } from '../identity/seal';
-import { lockAccount } from '../team/lock-account';
 
 export interface ChannelOfUser {
   userId: string;

@@ -1,4 +1,4 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { LIMITS, type ChannelEntry } from '@live-chat/protocol';
 import { DEVELOPER_LIMITS, idSchema } from '@live-chat/protocol/schemas';
 import { z } from 'zod';
@@ -7,6 +7,7 @@ import type { Db, Tx } from '../db/database';
 import { afterCommit, transact } from '../db/transaction';
 import type { App } from '../http/app';
 import { RATE_LIMITS } from '../http/rate-limits';
+import { isSameSecret } from '../identity/secret';
 import { inboundSecret, noSuchChannel } from './channels';
 import { readPayload } from './read-payload';
 import { shorten } from './shorten';
@@ -68,11 +69,6 @@ function receive({ db, events, now }: Context, channelId: string, text: string):
   });
 }
 
-function requireSecret(context: Context, channelId: string, secret: string): void {
-  const [given, right] = [Buffer.from(secret), Buffer.from(inboundSecret(context, channelId))];
-  if (given.length !== right.length || !timingSafeEqual(given, right)) throw noSuchChannel();
-}
-
 export async function inboundRoute(parent: App, context: Context): Promise<void> {
   await parent.register((app: App, _options, done) => {
     app.removeAllContentTypeParsers();
@@ -91,7 +87,7 @@ export async function inboundRoute(parent: App, context: Context): Promise<void>
         },
       },
       async ({ params: { channelId, secret }, body }) => {
-        requireSecret(context, channelId, secret);
+        if (!isSameSecret(secret, inboundSecret(context, channelId))) throw noSuchChannel();
         await receive(context, channelId, readPayload(body));
         return 'ok';
       },

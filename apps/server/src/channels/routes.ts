@@ -4,6 +4,7 @@ import {
   channelSchema,
   idSchema,
   newChannelSchema,
+  onePage,
   pageSchema,
 } from '@live-chat/protocol/schemas';
 import { z } from 'zod';
@@ -30,10 +31,7 @@ export function channelRoutes(app: App, context: Context): void {
         response: { 200: pageSchema(channelSchema) },
       },
     },
-    async (request) => ({
-      items: await listChannels(context, userOf(request).userId),
-      nextCursor: null,
-    }),
+    async (request) => onePage(await listChannels(context, userOf(request).userId)),
   );
 
   app.post(
@@ -88,7 +86,7 @@ function oneChannelRoutes(app: App, context: Context): void {
     },
     async (request) => {
       const { id } = await readChannel(context, { ...userOf(request), ...request.params });
-      return { items: await listEntries(context.db, id), nextCursor: null };
+      return onePage(await listEntries(context.db, id));
     },
   );
 }

@@ -125,3 +125,12 @@ export function pageMarkup({ locale, title, head, body }: Page): string {
 export function sendPage(reply: FastifyReply, publicUrl: string, page: Page): FastifyReply {
   return allowOwnScripts(reply, publicUrl).type('text/html; charset=utf-8').send(pageMarkup(page));
 }
+
+/** A page that is a heading, with a few lines or buttons beneath it. */
+export function sendNotice(reply: FastifyReply, publicUrl: string, page: Page): FastifyReply {
+  const body = html`<main class="notice">
+    <h1>${page.title}</h1>
+    ${page.body}
+  </main>`;
+  return sendPage(reply, publicUrl, { ...page, body });
+}

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, timingSafeEqual } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -8,6 +8,12 @@ import type { Settings } from '../settings';
 /** An unguessable string that is safe in an address or a file name. */
 export function randomToken(bytes: number): string {
   return randomBytes(bytes).toString('hex');
+}
+
+/** Takes as long wherever the two differ, so that a guess learns nothing. */
+export function isSameSecret(given: string, right: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(right)];
+  return a.length === b.length && timingSafeEqual(a, b);
 }
 
 const secretPath = (dataDir: string): string => join(dataDir, 'secret');

@@ -12,8 +12,8 @@ import type { Context } from '../context';
 import { inboxPage } from '../conversations/inbox';
 import { messagePage } from '../conversations/reads';
 import type { Actor } from '../http/guard';
+import { addDomains } from '../sites/add-domains';
 import { createSite, listSites, readSite } from '../sites/sites';
-import { addDomain } from './add-domain';
 
 export interface Tool<Input extends z.ZodObject = z.ZodObject> {
   name: string;
@@ -59,7 +59,7 @@ export const TOOLS: Tool[] = [
     input: z.object({ siteId: idSchema, domain: domainSchema }),
     isReadOnly: false,
     async run(context, actor, { siteId, domain }) {
-      await addDomain(context, { ...actor, siteId }, domain);
+      await addDomains(context, { ...actor, siteId }, [domain]);
       return summary(await readSite(context, { ...actor, siteId }));
     },
   }),

@@ -1,11 +1,12 @@
-import { isListed, LIMITS, type Site } from '@live-chat/protocol';
+import { isListed, LIMITS } from '@live-chat/protocol';
 import { connectSource } from '../catalog/sources';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { ShopConnectionRow } from '../db/tables/platforms';
 import { transact } from '../db/transaction';
 import { seal, unseal } from '../identity/seal';
-import { changeSite, createSite, listSites, readSite } from '../sites/sites';
+import { addDomains } from '../sites/add-domains';
+import { createSite, listSites } from '../sites/sites';
 
 /** What a platform says about one of its shops. */
 export interface ShopDetails extends Pick<ShopConnectionRow, 'id' | 'kind' | 'name'> {
@@ -39,26 +40,25 @@ export function findConnectedShop(
     .executeTakeFirst();
 }
 
-/** Replaces the shop's earlier request. Returns nothing for a shop that has its site. */
-export function saveRequest(
+/** Replaces the shop's earlier request. A shop that has its site keeps it. */
+export async function saveRequest(
   { db, signer }: Context,
   { id, kind, name, domains, catalogUrl }: ShopDetails,
-  signInHash: string | null,
-): Promise<ShopConnectionRow | undefined> {
+  signInHash: string,
+): Promise<void> {
   const request = {
     name: Array.from(name).slice(0, LIMITS.name).join(''),
     domains: JSON.stringify(domains),
     sealedCatalogUrl: seal(signer, catalogUrl),
     signInHash,
   };
-  return db
+  await db
     .insertInto('shopConnections')
     .values({ ...request, id, kind, madeSite: 0 })
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet(request).where('shopConnections.siteId', 'is', null),
     )
-    .returningAll()
-    .executeTakeFirst();
+    .execute();
 }
 
 /** Gives the shop the user's site that lists its domain, or else a new one, with its catalog. */
@@ -94,17 +94,4 @@ export async function connectCatalog(
 ): Promise<void> {
   const url = unseal(context.signer, sealedCatalogUrl);
   if (url) await connectSource(context, { siteId, kind, url, credentials: {} });
-}
-
-export async function addDomains(
-  context: Context,
-  target: { userId: string; siteId: string },
-  wanted: Site['domains'],
-): Promise<void> {
-  const { domains } = await readSite(context, target);
-  const missing = wanted.filter((domain) => !isListed(domain, domains));
-  if (missing.length === 0) return;
-  await changeSite(context, target, {
-    domains: [...domains, ...missing].slice(0, LIMITS.domainsPerSite),
-  });
 }

@@ -5,7 +5,7 @@ import { linkTokenSchema } from '../auth/link-page';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { html } from '../html/html';
-import { browserLocale, sendPage } from '../html/page';
+import { browserLocale, sendNotice } from '../html/page';
 import type { App } from '../http/app';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { confirmRequest, findRequest } from './confirmation';
@@ -27,24 +27,18 @@ async function sendConfirmPage(
   const t = CONNECTION_STRINGS[locale];
   const request = await findRequest(context, token);
   if (!request) {
-    const body = html`<main class="notice">
-      <h1>${t.expired}</h1>
-      <p>${t.askAgain}</p>
-    </main>`;
+    const body = html`<p>${t.askAgain}</p>`;
     reply.code(ERROR_STATUS.not_found);
-    return sendPage(reply, context.publicUrl(), { locale, title: t.expired, body });
+    return sendNotice(reply, context.publicUrl(), { locale, title: t.expired, body });
   }
   const title = t.title(domainsOfShop(request)[0] ?? '');
   const body = html`${FORM_STYLE}
-    <main class="notice">
-      <h1>${title}</h1>
-      ${hasNoRoom ? html`<p role="alert">${t.noRoom}</p>` : html`<p>${t.onlyIfYours}</p>`}
-      <form method="post" action="/connect">
-        <button class="button primary" name="token" value="${token}">${t.connect}</button>
-      </form>
-      <a class="button" href="/auth/link?token=${token}">${t.signInOnly}</a>
-    </main>`;
-  return sendPage(reply, context.publicUrl(), { locale, title, body });
+    ${hasNoRoom ? html`<p role="alert">${t.noRoom}</p>` : html`<p>${t.onlyIfYours}</p>`}
+    <form method="post" action="/connect">
+      <button class="button primary" name="token" value="${token}">${t.connect}</button>
+    </form>
+    <a class="button" href="/auth/link?token=${token}">${t.signInOnly}</a>`;
+  return sendNotice(reply, context.publicUrl(), { locale, title, body });
 }
 
 /** The page behind the emailed link. Mail scanners fetch links, so only its button acts. */

@@ -73,7 +73,7 @@ function pageRoute(app: App, context: Context): void {
       const visit = await verifyIdToken(context, idToken);
       if (!visit) throw notFromAdmin();
       const locale = language ? nearestLocale(language) : browserLocale(request);
-      const { email } = (await openApp(context, visit, locale)).shop;
+      const { email } = (await openApp(context, visit)).shop;
       const shop = await requireShop(context, visit.shop);
       return sendAdminPage(context, reply, { shop, locale, email });
     },

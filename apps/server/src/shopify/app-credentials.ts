@@ -1,8 +1,9 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { ApiError } from '@live-chat/protocol';
 import { errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { isSameSecret } from '../identity/secret';
 import type { Settings } from '../settings';
 
 const CLOCK_TOLERANCE_SECONDS = 10;
@@ -51,7 +52,5 @@ export async function verifyIdToken(
 
 export function isSignedByShopify(settings: Settings, body: Buffer, signature: string): boolean {
   const { clientSecret } = appCredentials(settings);
-  const expected = createHmac('sha256', clientSecret).update(body).digest();
-  const given = Buffer.from(signature, 'base64');
-  return given.length === expected.length && timingSafeEqual(given, expected);
+  return isSameSecret(signature, createHmac('sha256', clientSecret).update(body).digest('base64'));
 }

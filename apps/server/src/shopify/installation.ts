@@ -2,12 +2,12 @@ import { isRefusal } from '@live-chat/protocol';
 import { z } from 'zod';
 import type { Context } from '../context';
 import {
-  addDomains,
   domainsOfShop,
   findConnectedShop,
   type ConnectedShop,
   type ShopDetails,
 } from '../shop-connections/connections';
+import { addDomains } from '../sites/add-domains';
 import type { AdminApi } from './admin-api';
 import { savePlan, subscriptionSchema } from './subscription';
 
@@ -127,7 +127,7 @@ async function followDomains(
   try {
     await addDomains(context, { userId: site.ownerUserId, siteId: site.siteId }, added);
   } catch (error) {
-    // A read-only site gets them at a later check.
+    // A site that is read-only or full gets them at a later check.
     if (isRefusal(error)) return;
     throw error;
   }

@@ -10,12 +10,12 @@ import {
   type Subscription,
 } from '@live-chat/protocol';
 import { z } from 'zod';
+import { lockAccount } from '../accounts/lock-account';
 import { writePlan } from '../billing/set-plan';
 import type { Context } from '../context';
 import type { Tx } from '../db/database';
 import type { ShopifyShopRow } from '../db/tables/platforms';
 import { transact } from '../db/transaction';
-import { lockAccount } from '../team/lock-account';
 import { DAY_MS, isoAfter } from '../time';
 import type { AdminApi } from './admin-api';
 

@@ -3,16 +3,32 @@ import { listSources, removeSource } from '../catalog/sources';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { transact } from '../db/transaction';
+import type { Enqueue } from '../jobs/job-queue';
 import { announceToTeam } from '../team/announce-team';
+import { SECOND_MS } from '../time';
 
 const BATCH_SIZE = 100;
+const SECOND_TRY_MS = 10 * SECOND_MS;
+
+/** The job that finishes a deletion which a fault or a restart has cut short. */
+export function siteErasureJob(context: Context): Enqueue<string> {
+  return context.jobs.define<string>('erase-site', (siteId) => eraseSite(context, siteId));
+}
 
 /**
- * Erases a site with all of its rows and files; the caller checks who asks. It works in small
- * batches, so that other sites' messages get in between. The site's own row goes last, so an
- * erasure that was interrupted can be asked for again.
+ * Erases a site with all of its rows and files; the caller checks who asks. The first commit takes
+ * the bubble off the site's pages and books the job, so from then on the site is sure to go.
  */
 export async function deleteSite(context: Context, siteId: string): Promise<void> {
+  await transact(context.db, async (tx) => {
+    await tx.updateTable('sites').set({ domains: '[]' }).where('id', '=', siteId).execute();
+    await siteErasureJob(context)(tx, siteId, { dedupeKey: siteId, delayMs: SECOND_TRY_MS });
+  });
+  await eraseSite(context, siteId);
+}
+
+/** In small batches, so that other sites' messages get in between. Harmless to repeat. */
+async function eraseSite(context: Context, siteId: string): Promise<void> {
   for (const source of await listSources(context.db, siteId)) await removeSource(context, source);
   do {
     while (await deleteSomeFiles(context, siteId)) await nextTurn();

@@ -3,6 +3,7 @@ import {
   idSchema,
   newSiteSchema,
   newVisitorSchema,
+  onePage,
   pageSchema,
   signedLinkSchema,
   siteChangesSchema,
@@ -15,7 +16,7 @@ import { actorOf, USER_OR_KEY } from '../http/guard';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { noContent } from '../http/responses';
 import { admitBubble } from './admission';
-import { deleteSite } from './delete-site';
+import { deleteSite, siteErasureJob } from './delete-site';
 import {
   changeSite,
   createSite,
@@ -31,6 +32,9 @@ const params = z.object({ siteId: idSchema });
 const response = { 200: siteSchema };
 
 export function siteRoutes(app: App, context: Context): void {
+  // A deletion may be waiting from before this start.
+  siteErasureJob(context);
+
   app.get(
     '/sites',
     {
@@ -40,10 +44,7 @@ export function siteRoutes(app: App, context: Context): void {
         response: { 200: pageSchema(siteSchema) },
       },
     },
-    async (request) => ({
-      items: await listSites(context, actorOf(request)),
-      nextCursor: null,
-    }),
+    async (request) => onePage(await listSites(context, actorOf(request))),
   );
 
   app.post(

@@ -9,17 +9,17 @@ import {
   siteStandings,
   type SiteAccess,
 } from '../access/site-access';
+import { lockAccount } from '../accounts/lock-account';
 import type { Context } from '../context';
 import type { Db, Tx } from '../db/database';
 import type { SiteRow } from '../db/tables/sites';
 import { afterCommit, transact } from '../db/transaction';
 import type { Actor } from '../http/guard';
 import { randomToken } from '../identity/secret';
-import { lockAccount } from '../team/lock-account';
 import { trackingSnippet } from '../tracking/snippet';
 import { domainsOf } from './admission';
 
-type SiteOfActor = Actor & { siteId: string };
+export type SiteOfActor = Actor & { siteId: string };
 
 const NEW_SITE_SETTINGS = {
   bubbleStyle: 'soft',

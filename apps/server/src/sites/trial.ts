@@ -4,7 +4,7 @@ import { requireSiteAccess, requireWritable } from '../access/site-access';
 import type { Context } from '../context';
 import type { SiteRow } from '../db/tables/sites';
 import { html } from '../html/html';
-import { browserLocale, sendPage } from '../html/page';
+import { browserLocale, sendNotice, sendPage } from '../html/page';
 import type { App } from '../http/app';
 import type { Actor } from '../http/guard';
 import { MINUTE_MS } from '../time';
@@ -43,11 +43,8 @@ export function trialPageRoute(app: App, context: Context): void {
       const t = SAMPLE_SHOP_STRINGS[locale];
       const site = await siteOnTrial(context, trial);
       if (!site) {
-        const body = html`<main class="notice">
-          <h1>${t.expired}</h1>
-          <p>${t.getNewLink}</p>
-        </main>`;
-        return sendPage(reply.code(GONE), publicUrl, { locale, title: t.expired, body });
+        const body = html`<p>${t.getNewLink}</p>`;
+        return sendNotice(reply.code(GONE), publicUrl, { locale, title: t.expired, body });
       }
       const body = html`${sampleShop(site.name, locale)}
         <script

@@ -1,6 +1,7 @@
 import type { Activity, Stats, StatsQuery } from '@live-chat/protocol';
 import { sql } from 'kysely';
-import { limitsInForce, requireSiteAccess, siteAccess } from '../access/site-access';
+import { limitsInForce } from '../access/site-access';
+import { visibleSites } from '../access/visible';
 import { readMe } from '../accounts/users';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -51,9 +52,7 @@ export async function readStats(
   { days: dayCount, timeZone, siteId }: StatsQuery,
 ): Promise<Stats> {
   const { db, now } = context;
-  const sites = siteId
-    ? [await requireSiteAccess(db, { ...actor, siteId }, now())]
-    : await siteAccess(db, { ...actor, userIds: [actor.userId] }, now());
+  const sites = await visibleSites(context, actor, siteId);
   const days = lastDays(dayCount, timeZone, now());
   const totals = await totalsBefore(
     db,

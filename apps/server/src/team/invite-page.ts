@@ -2,7 +2,7 @@ import { inviteTokenSchema } from '@live-chat/protocol/schemas';
 import { SIGN_IN_STRINGS } from '../auth/strings';
 import type { Context } from '../context';
 import { html } from '../html/html';
-import { browserLocale, sendPage } from '../html/page';
+import { browserLocale, sendNotice } from '../html/page';
 import type { App } from '../http/app';
 import { RATE_LIMITS } from '../http/rate-limits';
 import { findOpenInvite } from './invites';
@@ -23,22 +23,16 @@ export function invitePageRoute(app: App, context: Context): void {
       const t = INVITE_STRINGS[locale];
 
       if (!(await findOpenInvite(context, context.db, token))) {
-        const body = html`<main class="notice">
-          <h1>${t.invalid}</h1>
-          <p>${t.askAgain}</p>
-        </main>`;
-        return sendPage(reply.code(410), server, { locale, title: t.invalid, body });
+        const body = html`<p>${t.askAgain}</p>`;
+        return sendNotice(reply.code(410), server, { locale, title: t.invalid, body });
       }
 
       const { continueInBrowser, openApp } = SIGN_IN_STRINGS[locale];
       const appLink = `livechat://invite?token=${token}&server=${encodeURIComponent(server)}`;
-      const body = html`<main class="notice">
-        <h1>${t.title}</h1>
-        <p>${t.chooseWhere}</p>
+      const body = html`<p>${t.chooseWhere}</p>
         <a class="button primary" href="/app/invite/${token}">${continueInBrowser}</a>
-        <a class="button" href="${appLink}">${openApp}</a>
-      </main>`;
-      return sendPage(reply, server, { locale, title: t.title, body });
+        <a class="button" href="${appLink}">${openApp}</a>`;
+      return sendNotice(reply, server, { locale, title: t.title, body });
     },
   );
 }

@@ -6,13 +6,13 @@ import {
   type InvitePreview,
   type Membership,
 } from '@live-chat/protocol';
+import { lockAccount } from '../accounts/lock-account';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { InviteRow } from '../db/tables/team';
 import { transact } from '../db/transaction';
 import { DAY_MS, isoAfter } from '../time';
 import { announceToTeam } from './announce-team';
-import { lockAccount } from './lock-account';
 import { admitMember, readMembership, requireFreeSeat, requireOwnSites } from './members';
 
 const LIFETIME_MS = 7 * DAY_MS;

@@ -1,10 +1,10 @@
 import { ApiError, type Account, type Membership } from '@live-chat/protocol';
 import { hasSeat, limitsInForce, seatsAhead } from '../access/site-access';
+import { lockAccount } from '../accounts/lock-account';
 import type { Context } from '../context';
 import type { Db, Tx } from '../db/database';
 import { transact } from '../db/transaction';
 import { announceToTeam } from './announce-team';
-import { lockAccount } from './lock-account';
 
 type Seat = Pick<Membership, 'accountId' | 'userId'>;
 

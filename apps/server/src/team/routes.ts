@@ -1,4 +1,3 @@
-import type { Page } from '@live-chat/protocol';
 import {
   assignmentSchema,
   idSchema,
@@ -6,6 +5,7 @@ import {
   inviteSchema,
   inviteTokenSchema,
   membershipSchema,
+  onePage,
   pageSchema,
 } from '@live-chat/protocol/schemas';
 import { z } from 'zod';
@@ -21,8 +21,6 @@ import { assignSites, listMemberships, removeMember } from './members';
 
 const config = { callers: ['user'] } as const;
 const limited = { ...config, rateLimit: RATE_LIMITS.invite };
-
-const onePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 export const teamRoutes: Feature = (app, context) => {
   memberRoutes(app, context);

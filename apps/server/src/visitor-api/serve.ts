@@ -26,6 +26,7 @@ function updatesRoute(app: App, { db }: Context, pollers: Pollers): void {
     async (request, reply) => {
       const { visitorId } = visitorOf(request);
       const { query } = request;
+      if (query.cursor === undefined) request.threadRead = { conversationId: visitorId };
       const ended = new AbortController();
       const deadline = setTimeout(() => ended.abort(), query.wait * SECOND_MS).unref();
       reply.raw.once('close', () => {

@@ -76,6 +76,7 @@ export function visitorRoutes(app: App, context: Context, writer: ConversationWr
     async (request) => {
       const conversation = await findConversation(db, visitorOf(request).visitorId);
       if (!conversation) return { items: [], nextCursor: null, revision: 0 };
+      request.threadRead = { conversationId: conversation.id, before: request.query.before };
       const page = await messagePage(db, conversation, request.query);
       return { ...page, items: page.items.map(messageForVisitor) };
     },

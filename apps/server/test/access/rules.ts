@@ -18,6 +18,8 @@ export type Rule = [outcomes: Outcomes, call?: (world: World) => Call | Promise<
 /** By method and pattern, such as "GET /sites/:siteId". */
 export type Rules = Record<string, Rule>;
 
+export const pathOf = (link: string) => link.slice(new URL(link).origin.length);
+
 export const everyone = (outcome: Outcome): Outcomes =>
   Object.fromEntries(PERSONAS.map((persona) => [persona, outcome])) as Outcomes;
 

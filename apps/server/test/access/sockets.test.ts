@@ -1,14 +1,16 @@
 import type { ClientEvents, TeamEvents, VisitorEvents } from '@live-chat/protocol';
+import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { messageAmendment } from '../../src/conversations/amend';
 import { connectMember, MemberPeer, VisitorPeer } from '../support/chat-clients';
 import { startTestServer, type TestServer } from '../support/test-server';
-import { JUNK } from './junk';
+import { EDGE_VALUES, junk, SEED } from './junk';
 import { addChannel, buildWorld, PERSONAS, type Persona, type World } from './world';
 
 type Peer = MemberPeer | VisitorPeer;
 type Peers = Map<Persona, Peer>;
 
+const JUNK = [...EDGE_VALUES, ...fc.sample(junk, { seed: SEED, numRuns: 60 })];
 const IN_THE_CHAT: Persona[] = ['owner', 'assigned', 'visitor'];
 
 const faults: string[] = [];

@@ -89,5 +89,7 @@ export async function buildWorld(server: TestServer): Promise<World> {
 export const addChannel = ({ asOwner, server }: World): Promise<Channel> =>
   asOwner('POST', '/channels', { name: 'Private channel', url: server.url });
 
+export const LISTED = { origin: 'https://shop.test' };
+
 export const addInvite = ({ asOwner }: World): Promise<Invite> =>
   asOwner('POST', '/invites', { siteIds: [] });

@@ -1,12 +1,18 @@
 import { expect } from 'vitest';
 import { DAY_MS } from '../../src/time';
-import { accountOf, confirmShop, openShopifyApp, settle, subscribe } from '../support/merchant';
+import {
+  accountOf,
+  installShopifyApp,
+  openShopifyApp,
+  settle,
+  subscribe,
+} from '../support/merchant';
 import { test } from './shopify-fixtures';
 
 const FREE = { plan: 'free', planSource: 'none' };
 
 test('a plan begins, with its trial, when Shopify says it is active', async ({ server, store }) => {
-  const { submit } = await openShopifyApp(server, store);
+  const { submit } = await installShopifyApp(server, store);
   const { location } = await submit('subscribe', { planId: 'creator', period: 'yearly' });
   expect(location).toBe(`${store.origin}/admin/charge`);
   await store.webhook('app_subscriptions/update', { app_subscription: { status: 'ACTIVE' } });
@@ -30,6 +36,7 @@ test("a change of plan keeps the trial's end and outlasts the old one's cancelli
   server,
   store,
 }) => {
+  await installShopifyApp(server, store);
   await subscribe(server, store, 'creator');
   server.advanceClock(4 * DAY_MS);
   expect((await subscribe(server, store, 'studio')).trialDays).toBe(10);
@@ -43,6 +50,7 @@ test('the daily check finds a renewal, and a cancelling, with no webhook', async
   server,
   store,
 }) => {
+  await installShopifyApp(server, store);
   await subscribe(server, store, 'creator');
   server.advanceClock(40 * DAY_MS);
   expect((await accountOf(server, store.email)).account.plan).toBe('creator');
@@ -55,7 +63,7 @@ test('a plan that Shopify does not bill is left alone, and not sold twice', asyn
   server,
   store,
 }) => {
-  const { submit } = await openShopifyApp(server, store);
+  const { submit } = await installShopifyApp(server, store);
   const { user } = await accountOf(server, store.email);
   await server.setPlan(user, 'studio', { planSource: 'store' });
   await submit('subscribe', { planId: 'creator', period: 'monthly' });
@@ -70,13 +78,13 @@ test("an account's second shop neither pays nor ends the plan", async ({
   store,
   otherStore,
 }) => {
+  await installShopifyApp(server, store);
   await subscribe(server, store, 'creator');
   otherStore.domain = 'wool.test';
-  await (
-    await openShopifyApp(server, Object.assign(otherStore, { email: store.email }))
-  ).submit('connect', { email: store.email });
-  await confirmShop(server, store.email);
-  expect((await openShopifyApp(server, otherStore)).page).toContain('not billed through this shop');
+  otherStore.email = store.email;
+  expect((await installShopifyApp(server, otherStore)).page).toContain(
+    'not billed through this shop',
+  );
   otherStore.uninstall();
   await otherStore.webhook('app/uninstalled');
   const { account, sites } = await accountOf(server, store.email);
@@ -85,7 +93,7 @@ test("an account's second shop neither pays nor ends the plan", async ({
 
 test('a development store gets no free plan by default', async ({ server, store }) => {
   store.isDevelopmentStore = true;
-  const { submit } = await openShopifyApp(server, store);
+  const { submit } = await installShopifyApp(server, store);
   const { status, page } = await submit('subscribe', { planId: 'studio', period: 'monthly' });
   await settle(server);
   expect([status, store.charges]).toEqual([409, []]);

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { MINUTE_MS } from '../../src/time';
-import { accountOf, openShopifyApp, settle } from '../support/merchant';
+import { accountOf, installShopifyApp, settle } from '../support/merchant';
 import { storeProduct, storeProducts, variant } from '../support/shopify-catalog';
 import { OWN_APP, PASTED_TOKEN, throttled, type ShopifyStore } from '../support/shopify-store';
 import type { TestServer } from '../support/test-server';
@@ -76,7 +76,7 @@ describe('a store added by hand', () => {
   });
 
   test('outlasts the uninstalled app', async ({ server, store }) => {
-    await openShopifyApp(server, store);
+    await installShopifyApp(server, store);
     await addByHand(server, store, { token: PASTED_TOKEN });
     store.uninstall();
     await store.webhook('app/uninstalled');
@@ -88,7 +88,7 @@ describe('an installed app', () => {
   test.for(['products/create', 'products/update', 'products/delete', 'inventory_levels/update'])(
     'follows the shop after %s, whatever the payload says',
     async (topic, { server, store }) => {
-      await openShopifyApp(server, store);
+      await installShopifyApp(server, store);
       await settle(server);
       store.products = [storeProduct(9, { variants: [variant('39.00', 2)] })];
       await store.webhook(topic, { id: 9, title: 'An old title' });

@@ -4,14 +4,34 @@ import {
   accountOf,
   confirmShop,
   connectLink,
+  installShopifyApp,
   openShopifyApp,
   postForm,
   settle,
 } from '../support/merchant';
 import { test } from './shopify-fixtures';
 
-test('an install makes the account, the site and its catalog', async ({ server, store }) => {
-  const { page } = await openShopifyApp(server, store);
+test("an install plants nothing in the account of the shop's address", async ({
+  server,
+  store,
+}) => {
+  const { page, submit } = await openShopifyApp(server, store);
+  expect(page).toContain(`value="${store.email}"`);
+  await submit('connect', { email: store.email });
+  await submit('subscribe', { planId: 'studio', period: 'monthly' });
+  expect(await server.context.db.selectFrom('users').selectAll().execute()).toEqual([]);
+
+  await server.signIn(store.email);
+  await openShopifyApp(server, store);
+  expect((await accountOf(server, store.email)).sites).toEqual([]);
+  expect([store.metafield, store.charges]).toEqual([null, []]);
+});
+
+test('a confirmed install makes the account, the site and its catalog', async ({
+  server,
+  store,
+}) => {
+  const { page } = await installShopifyApp(server, store);
   const { site, source, products } = await accountOf(server, store.email);
   expect(site).toMatchObject({ name: 'Linen & Co', domains: ['linen.test', store.ownDomain] });
   expect(source).toMatchObject({ kind: 'shopify', status: 'ready' });
@@ -28,7 +48,7 @@ test('visits at once, and later ones, make one site with one exchange', async ({
   store,
 }) => {
   await Promise.all([1, 2, 3].map(() => openShopifyApp(server, store)));
-  await openShopifyApp(server, store);
+  await installShopifyApp(server, store);
   expect((await accountOf(server, store.email)).sites).toHaveLength(1);
   expect(store.grants).toEqual(['token-exchange']);
 });
@@ -67,7 +87,7 @@ test('an install that Shopify interrupts is finished by the next visit', async (
   store.mishaps = [[500, 'Oops']];
   const failed = await server.request<string>('GET', await store.appPath());
   expect(failed).toMatchObject({ status: 503, body: expect.stringContaining('Wait a moment') });
-  await openShopifyApp(server, store);
+  await installShopifyApp(server, store);
   expect((await accountOf(server, store.email)).products).toHaveLength(3);
 });
 
@@ -93,7 +113,7 @@ test('a shop joins an existing account by its own link alone', async ({ server, 
 });
 
 test("a shop's new domain is listed, and a removed one stays out", async ({ server, store }) => {
-  await openShopifyApp(server, store);
+  await installShopifyApp(server, store);
   const { user, site } = await accountOf(server, store.email);
   const body = { domains: ['linen.test'] };
   await server.call('PATCH', `/sites/${site.id}`, { token: user.sessionToken, body });
@@ -109,7 +129,7 @@ test('an expired token is refreshed once for all callers, and kept sealed', asyn
   server,
   store,
 }) => {
-  await openShopifyApp(server, store);
+  await installShopifyApp(server, store);
   await settle(server);
   for (const grants of [2, 3]) {
     server.advanceClock(HOUR_MS);

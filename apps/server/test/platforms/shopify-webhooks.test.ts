@@ -1,9 +1,17 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Site } from '@live-chat/protocol';
+import fc from 'fast-check';
 import { expect } from 'vitest';
+import { junk, SEED } from '../access/junk';
 import { connectVisitor } from '../support/chat-clients';
-import { accountOf, confirmShop, openShopifyApp, settle, subscribe } from '../support/merchant';
+import {
+  accountOf,
+  installShopifyApp,
+  openShopifyApp,
+  settle,
+  subscribe,
+} from '../support/merchant';
 import { savedMails } from '../support/saved-mail';
 import type { ShopifyStore } from '../support/shopify-store';
 import type { TestServer } from '../support/test-server';
@@ -19,7 +27,7 @@ async function chat(server: TestServer, site: Site, email: string, text: string)
 }
 
 async function installWithChats(server: TestServer, store: ShopifyStore) {
-  await openShopifyApp(server, store);
+  await installShopifyApp(server, store);
   const owner = await accountOf(server, store.email);
   await chat(server, owner.site, 'ana@example.com', 'Where is my parcel?');
   await chat(server, owner.site, 'ben@example.com', 'Do you ship to Oslo?');
@@ -54,6 +62,22 @@ test('a bad signature or an oversized body changes nothing', async ({ server, st
   expect((await store.webhook('customers/redact', ANA, { id })).body.accepted).toBe(true);
 });
 
+test('junk under a good signature never fails the server', async ({ server, store }) => {
+  await installWithChats(server, store);
+  const payload = fc.oneof(
+    fc.record({ customer: junk }),
+    fc.record({ customer: fc.record({ email: junk }) }),
+    fc.record({ shop_domain: junk, customer: fc.constant(ANA.customer) }),
+  );
+  await fc.assert(
+    fc.asyncProperty(payload, async (body) => {
+      expect([200, 400]).toContain((await store.webhook('customers/redact', body)).status);
+    }),
+    { seed: SEED, numRuns: 200 },
+  );
+  expect(await stored(server)).toEqual(BOTH);
+});
+
 test("a data request mails that customer's data to the owner, once", async ({ server, store }) => {
   await installWithChats(server, store);
   const id = crypto.randomUUID();
@@ -76,7 +100,7 @@ test('a customer is erased from their shop alone, and a replay erases no more', 
   otherStore,
 }) => {
   const { get, site } = await installWithChats(server, store);
-  await openShopifyApp(server, otherStore);
+  await installShopifyApp(server, otherStore);
   await otherStore.webhook('customers/redact', ANA);
   await store.webhook('customers/redact', { customer: { id: 2, email: null } });
   expect(await stored(server)).toEqual(BOTH);
@@ -125,7 +149,7 @@ test("a shop's erasure takes its site, chats and files", async ({ server, store 
 });
 
 test('it leaves no row of an owner who never signed in', async ({ server, store }) => {
-  await openShopifyApp(server, store);
+  await installShopifyApp(server, store);
   await settle(server);
   store.uninstall();
   await store.webhook('shop/redact');
@@ -139,8 +163,7 @@ test('it spares the chats of a site that was there before the app', async ({ ser
     domains: ['www.linen.test'],
   });
   await chat(server, site, 'ana@example.com', 'Hello');
-  await (await openShopifyApp(server, store)).submit('connect', { email: store.email });
-  await confirmShop(server, store.email);
+  await installShopifyApp(server, store);
   expect((await accountOf(server, store.email)).products).toHaveLength(3);
   store.uninstall();
   await store.webhook('shop/redact');

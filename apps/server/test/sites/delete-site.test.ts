@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import type { Page, Site } from '@live-chat/protocol';
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { MINUTE_MS } from '../../src/time';
 import { connectVisitor } from '../support/chat-clients';
+import { settle } from '../support/merchant';
 import { addTeammate, openShop, type Shop } from '../support/shop';
 import { startTestServer, type TestServer } from '../support/test-server';
 
@@ -71,10 +73,18 @@ it('deletes a read-only site, and gives a freed place to the next', async () => 
   expect(items).toMatchObject([{ id: second.id, readOnly: false }]);
 });
 
-it('keeps the site while a file cannot be removed, so that a second try finishes', async () => {
+it('takes the bubble off at once, and finishes by itself after a fault and a restart', async () => {
   await sendFile(shop);
-  vi.spyOn(server.context.files, 'remove').mockRejectedValueOnce(new Error('The disk is busy'));
+  vi.spyOn(server.context.files, 'remove').mockRejectedValue(new Error('The disk is busy'));
   expect((await remove()).status).toBe(500);
-  expect((await remove()).status).toBe(204);
+  const bubble = await server.request('GET', `/bubble/config?site=${shop.site.publicKey}`, {
+    headers: { origin: 'https://shop.test' },
+  });
+  expect(bubble.error?.code).toBe('origin_not_listed');
+
+  await server.restart();
+  server.advanceClock(MINUTE_MS);
+  await settle(server);
+  expect(await tablesThatMention(shop.site.id)).toEqual([]);
   expect(await storedFiles()).toEqual([]);
 });

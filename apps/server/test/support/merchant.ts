@@ -62,6 +62,13 @@ export async function openShopifyApp(server: TestServer, store: ShopifyStore) {
   return { page, submit };
 }
 
+/** Installs the app, and confirms the link that its page sends to the shop's address. */
+export async function installShopifyApp(server: TestServer, store: ShopifyStore) {
+  await (await openShopifyApp(server, store)).submit('connect', { email: store.email });
+  await confirmShop(server, store.email);
+  return openShopifyApp(server, store);
+}
+
 export async function subscribe(
   server: TestServer,
   store: ShopifyStore,

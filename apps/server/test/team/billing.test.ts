@@ -1,6 +1,6 @@
 import type { Account, Me, Offer, Page, Site } from '@live-chat/protocol';
 import { expect, onTestFinished, test } from 'vitest';
-import { isLocalAddress } from '../../src/billing/local-address';
+import { isLocalAddress, isLocalCall } from '../../src/billing/local-address';
 import { setPlan } from '../../src/billing/set-plan';
 import { setPlanByHand } from '../../src/billing/set-plan-by-hand';
 import { DAY_MS, isoAfter, MINUTE_MS } from '../../src/time';
@@ -68,6 +68,27 @@ test.each([
   ['http://93.184.216.34', false],
 ])('%s is a local address: %s', (url, isLocal) => {
   expect(isLocalAddress(url)).toBe(isLocal);
+});
+
+test.each(['forwarded', 'x-forwarded-for', 'x-real-ip'])(
+  'with no PUBLIC_URL, a call that a proxy marks with %s buys nothing',
+  async (header) => {
+    const { server, user, plan } = await start();
+    const call = { token: user.sessionToken, headers: { [header]: '127.0.0.1' } };
+    const body = { planId: 'studio', period: 'monthly' };
+    expect((await server.request('POST', '/billing/purchase', { ...call, body })).status).toBe(403);
+    expect((await server.request('POST', '/billing/restore', call)).status).toBe(403);
+    expect(await server.call('GET', '/billing/offers', call)).toMatchObject({ items: [] });
+    expect(await plan()).toBe('free');
+  },
+);
+
+test.each([
+  ['::ffff:192.168.1.21', true],
+  ['::ffff:93.184.216.34', false],
+  ['2606:2800:220:1::1', false],
+])('a call from %s is local: %s', (ip, isLocal) => {
+  expect(isLocalCall({ ip, headers: {} })).toBe(isLocal);
 });
 
 test('restore grants the latest purchase again, while it runs', async () => {

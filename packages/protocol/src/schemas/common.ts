@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 
 export const idSchema = z.uuid().toLowerCase();
+export const publicKeySchema = z.string().regex(/^[\w-]{1,100}$/);
 export const timestampSchema = z.iso.datetime();
 
 /** Counters are 32-bit integers in the database. */
@@ -27,6 +28,9 @@ export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
+
+/** A list that is always given whole. */
+export const onePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 export function pageSchema<Item extends z.ZodType>(
   item: Item,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CONVERSATION_STATES, HANDOVER_REASONS } from '../conversation-state';
 import { LIMITS } from '../limits';
+import { productSchema } from './catalog';
 import {
   counterSchema,
   idSchema,
@@ -23,21 +24,21 @@ export const attachmentSchema = z.object({
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
-const productCardSchema = z.object({
-  type: z.literal('product'),
-  /** The product's id in the site's catalog. */
-  productId: z.string().optional(),
-  title: z.string(),
-  /** A decimal such as "49.00". */
-  price: z.string(),
-  /** Null where the source names none. */
-  currency: z.string().nullable(),
-  /** Null where the shop keeps no count. */
-  stock: z.int().nullable(),
-  inStock: z.boolean(),
-  imageUrl: z.string().nullable(),
-  pageUrl: z.string().nullable(),
-});
+const productCardSchema = productSchema
+  .pick({
+    title: true,
+    price: true,
+    currency: true,
+    stock: true,
+    inStock: true,
+    imageUrl: true,
+    pageUrl: true,
+  })
+  .extend({
+    type: z.literal('product'),
+    /** The product's id in the site's catalog. */
+    productId: z.string().optional(),
+  });
 export type ProductCard = z.infer<typeof productCardSchema>;
 
 const cardSchema = z.discriminatedUnion('type', [

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, textSchema } from './common';
+import { idSchema, publicKeySchema, textSchema } from './common';
 
 const countSchema = z.int().nonnegative();
 const dateSchema = z.iso.date();
@@ -49,7 +49,7 @@ export const statsSchema = z.object({
 export type Stats = z.infer<typeof statsSchema>;
 
 export const hitSchema = z.object({
-  publicKey: z.string().regex(/^[\w-]{1,100}$/),
+  publicKey: publicKeySchema,
   kind: z.enum(['page', 'event']),
   /** A page's path or an event's name. */
   name: textSchema.trim().min(1).max(200),

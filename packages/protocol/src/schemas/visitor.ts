@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { emailSchema, idSchema, nameSchema, timestampSchema, webAddressSchema } from './common';
+import {
+  emailSchema,
+  idSchema,
+  nameSchema,
+  publicKeySchema,
+  timestampSchema,
+  webAddressSchema,
+} from './common';
 
 export const visitorSchema = z.object({
   id: idSchema,
@@ -13,7 +20,7 @@ export const visitorSchema = z.object({
 export type Visitor = z.infer<typeof visitorSchema>;
 
 export const newVisitorSchema = z.object({
-  publicKey: z.string().regex(/^[\w-]{1,100}$/),
+  publicKey: publicKeySchema,
   pageUrl: webAddressSchema,
   language: z.string().regex(/^[a-zA-Z]{2,3}([-_][\w-]{1,32})?$/),
   /** Stands in for a listed domain on the sample shop page. */

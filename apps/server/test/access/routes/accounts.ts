@@ -12,10 +12,26 @@ export const ACCOUNT_RULES: Rules = {
   ],
   'GET /auth/link': [everyone(200), () => ({ path: '/auth/link?token=any' })],
   'POST /auth/email/verify': [everyone(400), () => ({ body: { token: 'wrong' } })],
+  'POST /auth/email/verify?with its link': [
+    everyone(200),
+    async ({ server }) => {
+      const email = `${randomUUID()}@example.com`;
+      await server.call('POST', '/auth/email/start', { body: { email } });
+      return { body: { token: (await server.signInMail(email)).token } };
+    },
+  ],
   'POST /auth/google/start': [everyone(200), () => ({ body: { returnTo: 'app' } })],
   'POST /auth/google/callback': [everyone(303), () => ({ body: { state: 'website' } })],
   'POST /auth/google': [everyone(400), () => ({ body: { idToken: 'wrong', ticket: 'wrong' } })],
   'POST /auth/refresh': [everyone(401), wrongRefresh],
+  'POST /auth/refresh?with a session token': [
+    everyone(401),
+    ({ owner }) => ({ body: { refreshToken: owner.sessionToken } }),
+  ],
+  'POST /auth/refresh?with its token': [
+    everyone(200),
+    ({ owner: { refreshToken } }) => ({ body: { refreshToken } }),
+  ],
   'POST /auth/sign-out': [everyone(204), wrongRefresh],
   'GET /me': [ownerAlone('sees', 200), ({ owner }) => ({ secret: owner.accountId })],
   'PATCH /me': [
@@ -76,4 +92,8 @@ export const TEAM_RULES: Rules = {
     async (world) => ({ body: { token: (await addInvite(world)).token } }),
   ],
   'POST /invites/accept': [users(410), () => ({ body: { token: 'wrong' } })],
+  'POST /invites/accept?with its link': [
+    { ...users(200), owner: 409 },
+    async (world) => ({ body: { token: (await addInvite(world)).token } }),
+  ],
 };

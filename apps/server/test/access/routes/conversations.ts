@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { everyone, keys, siteTeam, users, visitors, type Rule, type Rules } from '../rules';
+import type { SignedLink } from '@live-chat/protocol';
+import { everyone, keys, pathOf, siteTeam, users, visitors, type Rule, type Rules } from '../rules';
 import { VISITORS_WORDS } from '../world';
 
 const action = (name: string): Rule => [
@@ -47,6 +48,13 @@ export const CONVERSATION_RULES: Rules = {
   'GET /uploads/:key': [
     { ...siteTeam(200), visitor: 200, otherVisitor: 404 },
     ({ fileKey }) => ({ path: `/uploads/${fileKey}` }),
+  ],
+  'GET /download?with its link': [
+    everyone('sees'),
+    async ({ asOwner, fileKey }) => {
+      const { url } = await asOwner<SignedLink>('GET', `/uploads/${fileKey}`);
+      return { path: pathOf(url), secret: 'hello' };
+    },
   ],
   'GET /download': [everyone(404), ({ fileKey }) => ({ path: `/download?token=${fileKey}` })],
 };

@@ -1,5 +1,5 @@
 import { createKey } from '../../support/api-keys';
-import { everyone, keys, ownerAlone, type Outcome, type Rule, type Rules } from '../rules';
+import { everyone, keys, ownerAlone, pathOf, type Outcome, type Rule, type Rules } from '../rules';
 import { addChannel } from '../world';
 
 const onChannel = (outcome: Outcome, rest = '', body?: object): Rule => [
@@ -36,6 +36,19 @@ export const DEVELOPER_RULES: Rules = {
       path: `/hooks/${(await addChannel(world)).id}/wrong`,
       body: { text: 'Hi' },
     }),
+  ],
+  'POST /hooks/:channelId/:secret?with its secret': [
+    everyone(200),
+    async (world) => ({ path: pathOf((await addChannel(world)).inboundUrl), body: { text: 'Hi' } }),
+  ],
+  "POST /hooks/:channelId/:secret?with another channel's": [
+    everyone(404),
+    async (world) => {
+      const one = await addChannel(world);
+      await world.asOwner('DELETE', `/channels/${one.id}`);
+      const other = await addChannel(world);
+      return { path: pathOf(one.inboundUrl).replace(one.id, other.id), body: { text: 'Hi' } };
+    },
   ],
 
   'POST /mcp': [

@@ -1,5 +1,6 @@
-import type { Site } from '@live-chat/protocol';
-import { everyone, siteOwner, siteTeam, type Rules } from '../rules';
+import type { SignedLink, Site } from '@live-chat/protocol';
+import { everyone, pathOf, siteOwner, siteTeam, type Rules } from '../rules';
+import { LISTED } from '../world';
 
 export const SITE_RULES: Rules = {
   'GET /sites': [siteTeam('sees', 200), ({ site }) => ({ secret: site.id })],
@@ -26,6 +27,25 @@ export const SITE_RULES: Rules = {
     ({ site }) => ({ path: `/sites/${site.id}/trial-link` }),
   ],
   'GET /sample-shop': [everyone(410), () => ({ path: '/sample-shop?trial=wrong' })],
+  'GET /sample-shop?with its link': [
+    everyone('sees'),
+    async ({ asOwner, site }) => {
+      const { url } = await asOwner<SignedLink>('POST', `/sites/${site.id}/trial-link`);
+      return { path: pathOf(url), secret: site.publicKey };
+    },
+  ],
+  'GET /sample-shop?with a visitor token': [
+    everyone(410),
+    ({ tokens }) => ({ path: `/sample-shop?trial=${tokens.visitor}` }),
+  ],
+  'GET /bubble/config?from a listed domain': [
+    everyone(200),
+    ({ site }) => ({
+      path: `/bubble/config?site=${site.publicKey}`,
+      headers: LISTED,
+      secret: site.accountId,
+    }),
+  ],
   'GET /bubble/config': [
     everyone(403),
     ({ site }) => ({
@@ -41,6 +61,13 @@ export const SITE_RULES: Rules = {
     ({ site }) => ({ path: `/sites/${site.id}/traffic` }),
   ],
   'GET /track.js': [everyone(200)],
+  'POST /track?from a listed domain': [
+    everyone(204),
+    ({ site: { publicKey } }) => ({
+      body: { publicKey, kind: 'page', name: '/' },
+      headers: LISTED,
+    }),
+  ],
   'POST /track': [
     everyone(403),
     ({ site: { publicKey } }) => ({

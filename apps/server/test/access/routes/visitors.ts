@@ -1,10 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import { everyone, visitors, type Outcomes, type Rules } from '../rules';
-import { VISITORS_WORDS } from '../world';
+import { resumeLink } from '../../../src/emailed-replies/resume';
+import { unsubscribeLink } from '../../../src/emailed-replies/unsubscribe';
+import { everyone, pathOf, visitors, type Outcomes, type Rules } from '../rules';
+import { LISTED, VISITORS_WORDS, type World } from '../world';
 
 const OWN_CHAT: Outcomes = { ...visitors(200), visitor: 'sees' };
 
+const email = 'lucia@example.com';
+
+async function unsubscribe({ server, site }: World) {
+  return {
+    path: pathOf(await unsubscribeLink(server.context, { siteId: site.id, address: email }, 'en')),
+  };
+}
+
 export const VISITOR_RULES: Rules = {
+  'POST /visitor/sessions?from a listed domain': [
+    everyone(200),
+    ({ site: { publicKey } }) => ({
+      body: { publicKey, pageUrl: 'https://shop.test/', language: 'en' },
+      headers: LISTED,
+    }),
+  ],
+  'POST /visitor/app-sessions?from a listed app': [
+    everyone(200),
+    ({ site: { publicKey } }) => ({ body: { publicKey, appId: 'shop.test', language: 'en' } }),
+  ],
   'POST /visitor/sessions': [
     everyone(403),
     ({ site: { publicKey } }) => ({
@@ -20,9 +41,19 @@ export const VISITOR_RULES: Rules = {
     everyone(404),
     ({ site: { publicKey }, tokens }) => ({
       body: { publicKey, token: tokens.otherVisitor },
-      headers: { origin: 'https://shop.test' },
+      headers: LISTED,
     }),
   ],
+  'POST /visitor/resume?with its link': [
+    everyone(200),
+    async ({ server, site: { publicKey }, tokens, conversationId: id }) => {
+      await server.call('PATCH', '/visitor/me', { token: tokens.visitor, body: { email } });
+      const [, token] = (await resumeLink(server.context, '', { id, email })).split('=');
+      return { body: { publicKey, token }, headers: LISTED };
+    },
+  ],
+  'GET /unsubscribe?with its link': [everyone(200), unsubscribe],
+  'POST /unsubscribe?with its link': [everyone(200), unsubscribe],
   'GET /unsubscribe': [everyone(410)],
   'POST /unsubscribe': [everyone(410)],
 
