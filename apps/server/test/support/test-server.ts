@@ -40,7 +40,7 @@ export class TestServer extends ApiClient {
     private readonly storage: TestStorage,
     private readonly clock: { aheadMs: number },
   ) {
-    super(`http://127.0.0.1:${server.port}`, storage.env.DATA_DIR);
+    super(`http://127.0.0.1:${server.port}`, server.context.settings.dataDir);
   }
 
   get context(): Context {
