@@ -70,6 +70,10 @@ test('draws no "new" line while the first unread message may be further back', (
   expect(outline({ ...source, unreadAfter: 4 })).toEqual(['unread', 'line 5']);
 });
 
+test('draws no "new" line above a visitor’s very first message', () => {
+  expect(outline({ messages: [entry(1)], unreadAfter: 0 })).toEqual(['day', 'line 1']);
+});
+
 test('shows every change of state but the ordinary opening', () => {
   const change = (seq: number, stateChange: Message['stateChange']) =>
     entry(seq, { sender: 'system', stateChange });

@@ -75,7 +75,8 @@ function arrange(source: RowSource, queued: readonly OutboxEntry[]): Row[] {
     if (moment.day > day) rows.push({ kind: 'day', key: `day:${moment.day}`, day: moment.day });
     day = Math.max(day, moment.day);
     if (unreadAfter !== null && isUnread(row, unreadAfter)) {
-      rows.push({ kind: 'unread', key: 'unread' });
+      // Above a visitor's very first message, the day's line is enough.
+      if (cutAt || lastTime > 0) rows.push({ kind: 'unread', key: 'unread' });
       unreadAfter = null;
     }
     const above = rows.at(-1);
