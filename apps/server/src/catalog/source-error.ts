@@ -21,7 +21,8 @@ const MESSAGES: Record<SourceErrorCode, (detail: string) => string> = {
   sync_failed: () => 'The source could not be read. Try again.',
   file_too_large: () =>
     `A product file can be at most ${LIMITS.attachmentBytes / 2 ** 20} MB, and a workbook ` +
-    `${CATALOG_LIMITS.inflatedWorkbookBytes / 2 ** 20} MB once unpacked.`,
+    `${CATALOG_LIMITS.inflatedWorkbookBytes / 2 ** 20} MB once unpacked, ` +
+    `with ${count(CATALOG_LIMITS.workbookCells)} cells up to its last row and column.`,
   file_too_many_rows: () =>
     `A product file can have at most ${count(CATALOG_LIMITS.fileRows)} rows.`,
   file_unreadable: () => 'The file could not be read. Save it as CSV or XLSX and try again.',

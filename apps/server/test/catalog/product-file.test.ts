@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { findProductTable } from '../../src/catalog/files/header';
 import { readProducts } from '../../src/catalog/files/products';
 import { readTables } from '../../src/catalog/files/tables';
-import { workbook } from '../support/workbook';
+import { rowsXml, workbook } from '../support/workbook';
 
 const setting = { now: Date.parse('2027-01-15T12:00Z'), shopUrl: 'https://shop.test' };
 
@@ -24,6 +24,10 @@ describe('as merchants save them', () => {
     [
       'semicolons under a title',
       'Tarifs, hiver\r\n\r\n;;\r\nNOM;PRIX TTC;Quantité\r\nCafé table;1 234,50 €;3\r\n;;',
+    ],
+    [
+      'semicolons, with as many commas',
+      'Price list, winter\nName;Price;Stock\nCafé table;1234,50 €;3\n,,\n',
     ],
     ['tabs', 'nombre\t\tprecio (eur)\texistencias\nCafé table\t\t1234,5\t3'],
     ["Excel's Windows encoding", windows('Bezeichnung;Preis;Bestand\nCafé table;1.234,50 €;3')],
@@ -249,3 +253,28 @@ test('a small workbook that unpacks past the cap is refused', async () => {
   );
   await expect(read(bytes)).rejects.toMatchObject({ code: 'file_too_large' });
 }, 60_000);
+
+describe('a workbook is measured before it is read', () => {
+  const mug = rowsXml([
+    ['Name', 'Price'],
+    ['Mug', 5],
+  ]);
+
+  test.each([
+    ['a value in the far corner', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'],
+    ['millions of columns', '<row r="3"><c r="ZZZZZ3"><v>1</v></c></row>'],
+    ['an empty row far below', '<row r="2000000000"></row>'],
+  ])('%s is too large', async (_name, row) => {
+    await expect(readTables(workbook(mug + row))).rejects.toMatchObject({ code: 'file_too_large' });
+  });
+
+  test('too many rows are refused', async () => {
+    const bytes = workbook(Array.from({ length: 50_100 }, () => [1]));
+    await expect(readTables(bytes)).rejects.toMatchObject({ code: 'file_too_many_rows' });
+  }, 60_000);
+
+  test('a far cell that is only styled does no harm', async () => {
+    const styled = '<row r="60000"><c r="XFD60000" s="0"/></row>';
+    expect((await read(workbook(mug + styled))).offers).toEqual([['Mug', 5, null, true]]);
+  });
+});

@@ -5,7 +5,12 @@ type Sheet = (string | number)[][];
 const MAIN = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-function sheetXml(rows: Sheet): string {
+function sheetXml(rows: Sheet | string): string {
+  const content = typeof rows === 'string' ? rows : rowsXml(rows);
+  return `<worksheet xmlns="${MAIN}"><sheetData>${content}</sheetData></worksheet>`;
+}
+
+export function rowsXml(rows: Sheet): string {
   const lines = rows.map((row, index) => {
     const cells = row.map((cell, column) => {
       const place = `${String.fromCharCode(65 + column)}${index + 1}`;
@@ -15,11 +20,11 @@ function sheetXml(rows: Sheet): string {
     });
     return row.length === 0 ? '' : `<row r="${index + 1}">${cells.join('')}</row>`;
   });
-  return `<worksheet xmlns="${MAIN}"><sheetData>${lines.join('')}</sheetData></worksheet>`;
+  return lines.join('');
 }
 
-/** The smallest XLSX file that holds these sheets. */
-export function workbook(...sheets: Sheet[]): Buffer<ArrayBuffer> {
+/** The smallest XLSX file that holds these sheets, each as values or as its rows' XML. */
+export function workbook(...sheets: (Sheet | string)[]): Buffer<ArrayBuffer> {
   const each = (write: (id: number) => string) => sheets.map((_, i) => write(i + 1)).join('');
   const names = each((id) => `<sheet name="Sheet${id}" sheetId="${id}" r:id="rId${id}"/>`);
   const targets = each(

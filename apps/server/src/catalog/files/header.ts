@@ -5,9 +5,6 @@ import { splitCurrency } from './prices';
 import type { Row, Table } from './tables';
 import { words } from './words';
 
-/** Titles and notes may fill this many rows, with the header as the last. */
-const HEADER_ROWS = 20;
-const MAX_COLUMNS = 2000;
 const MAX_NAME_LENGTH = 100;
 const MAX_NAMED_COLUMNS = 80;
 
@@ -28,7 +25,10 @@ export interface ProductTable {
 /** The first table with a title and a price column. Failing that, the closest says what it lacks. */
 export function findProductTable(tables: Table[]): ProductTable {
   const candidates = tables.flatMap((table) => {
-    const headers = table(HEADER_ROWS).rows.map((row) => ({ table, header: readHeader(row) }));
+    const headers = table(CATALOG_LIMITS.headerRows).rows.map((row) => ({
+      table,
+      header: readHeader(row),
+    }));
     return headers.toSorted((a, b) => byLikeness(a.header, b.header)).slice(0, 1);
   });
   const best =
@@ -37,7 +37,7 @@ export function findProductTable(tables: Table[]): ProductTable {
   if (!best) throw new SourceError('file_no_products');
   const { table, header } = best;
   checkColumns(header);
-  const whole = table(HEADER_ROWS + CATALOG_LIMITS.fileRows + 1);
+  const whole = table(CATALOG_LIMITS.headerRows + CATALOG_LIMITS.fileRows + 1);
   if (whole.openQuoteLine) throw new SourceError('file_open_quote', String(whole.openQuoteLine));
   const rows = whole.rows.filter(({ line }) => line > header.line);
   if (rows.length > CATALOG_LIMITS.fileRows) throw new SourceError('file_too_many_rows');
@@ -51,7 +51,9 @@ function byLikeness(a: Header, b: Header): number {
 }
 
 function readHeader({ line, cells }: Row): Header {
-  const labels = cells.slice(0, MAX_COLUMNS).map((cell) => String(cell).slice(0, MAX_NAME_LENGTH));
+  const labels = cells
+    .slice(0, CATALOG_LIMITS.fileColumns)
+    .map((cell) => String(cell).slice(0, MAX_NAME_LENGTH));
   // A note in brackets is dropped, except that of a price, as in "Price (wholesale)".
   const names = labels.map((label) => words(label.normalize('NFKC').replace(/^g:|\(.*\)/g, '')));
   const priceNames = labels.map((label) => words(splitCurrency(label.replace(/^g:/, '')).rest));

@@ -1,9 +1,9 @@
 import { isUtf8 } from 'node:buffer';
 import { CsvError, parse, type InfoRecord } from 'csv-parse/sync';
 import { decodeBuffer } from 'encoding-sniffer';
-import { unzipSync } from 'fflate';
 import { CATALOG_LIMITS } from '../limits';
 import { SourceError } from '../source-error';
+import { checkWorkbookSize } from './workbook-size';
 
 /** A workbook's numbers stay numbers, since no separator in them needs interpreting. */
 export type Cell = string | number;
@@ -25,20 +25,21 @@ export type Table = (maxRows: number) => Reading;
 
 /** Excel's own limit. One shared text could otherwise be multiplied by the number of rows. */
 const MAX_CELL_LENGTH = 32_767;
-/** The workbook reader starts a thread for each part of this size. */
-const LARGE_PART_BYTES = 2 ** 19;
-const MAX_LARGE_PARTS = 30;
 const SEPARATORS = [',', ';', '\t'];
 
 const isFilled = ({ cells }: Row): boolean => cells.some((cell) => cell !== '');
 
-/** Each sheet of a workbook, or a text under each separator. The header says which is meant. */
+/**
+ * Each sheet of a workbook, or a text under each separator. The header says which is meant:
+ * counting separators, as libraries do, is misled by a title above it and by prices like "12,50".
+ */
 export async function readTables(bytes: Buffer): Promise<Table[]> {
   if (bytes.toString('latin1', 0, 4) === 'PK\x03\x04') return readSheets(bytes);
   const encoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
   const text = decodeBuffer(bytes, { transportLayerEncodingLabel: encoding });
   if (text.includes('\0')) throw new SourceError('file_unreadable');
-  const lines = Buffer.from(text.replace(/\r\n?/g, '\n'));
+  // Excel can save a million rows of separators alone, which are quick to pass as empty lines.
+  const lines = Buffer.from(text.replace(/\r\n?/g, '\n').replace(/^[,;\t]+$/gm, ''));
   return SEPARATORS.map((separator) => (maxRows) => parseCsv(lines, separator, maxRows));
 }
 
@@ -56,7 +57,10 @@ function parseCsv(text: Buffer, delimiter: string, maxRows: number): Reading {
   try {
     parse(text, {
       delimiter,
+      record_delimiter: '\n',
       to: maxRows,
+      // Whatever lies beyond stays in one last cell.
+      ignore_last_delimiters: CATALOG_LIMITS.fileColumns,
       ltrim: true,
       relax_quotes: true,
       relax_column_count: true,
@@ -78,30 +82,17 @@ function swallowsLines({ cells }: Row): boolean {
 async function readSheets(bytes: Buffer): Promise<Table[]> {
   const { default: readWorkbook } = await import('read-excel-file/universal');
   try {
-    checkInflatedSize(bytes);
+    checkWorkbookSize(bytes);
     const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
     return sheets.map(({ data }) => {
-      const rows = data.map((cells, index) => ({ line: index + 1, cells: cells.map(toCell) }));
-      return (maxRows) => ({ rows: rows.filter(isFilled).slice(0, maxRows) });
+      const rows = data
+        .map((cells, index) => ({ line: index + 1, cells: cells.map(toCell) }))
+        .filter(isFilled);
+      return (maxRows) => ({ rows: rows.slice(0, maxRows) });
     });
   } catch (error) {
     throw error instanceof SourceError ? error : new SourceError('file_unreadable');
   }
-}
-
-/** The reader unpacks each part into a buffer of its declared size, so a false size gains nothing. */
-function checkInflatedSize(bytes: Buffer): void {
-  let size = 0;
-  let largeParts = 0;
-  unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      size += originalSize;
-      if (originalSize >= LARGE_PART_BYTES && /\.(xml|rels)$/.test(name)) largeParts++;
-      return false;
-    },
-  });
-  if (size > CATALOG_LIMITS.inflatedWorkbookBytes || largeParts > MAX_LARGE_PARTS)
-    throw new SourceError('file_too_large');
 }
 
 function toCell(value: unknown): Cell {

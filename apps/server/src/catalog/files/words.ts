@@ -1,10 +1,8 @@
+import { fold } from '../fold';
+
 /** A name or a flag without its capitals, accents and punctuation: "Vorrätig?" is "vorratig". */
 export function words(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .replaceAll('ß', 'ss')
+  return fold(text.normalize('NFKC'))
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 }
