@@ -5,7 +5,7 @@ import { pageButtons, productCard, quickReplies } from './cards';
 import { namesMoney } from './language/price-range';
 import { topicOf } from './language/topics';
 import { understand, type Understanding } from './language/understand';
-import { sentencesOf, stemsOf } from './language/words';
+import { sentencesOf, stemOf, stemsOf } from './language/words';
 import { burstText, isSmallTalk, lookUp } from './look-up';
 import type { Passage } from './retrieval/passage-index';
 import type { Found, Retrieval } from './retrieval/retrieval';
@@ -84,7 +84,10 @@ function introduce(
   if (found.total > found.products.length && !query.order) return strings.foundSome;
   if (found.total > 1) return strings.found;
   if (!first.inStock) return strings.soldOut;
-  return asksStock ? strings.inStock : strings.found;
+  // Stock is the whole product's, and says nothing of one size or colour.
+  const named = stemsOf(first.title);
+  const isOfWholeProduct = query.words.every((word) => named.includes(stemOf(word)));
+  return asksStock && isOfWholeProduct ? strings.inStock : strings.found;
 }
 
 /**

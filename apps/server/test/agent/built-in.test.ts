@@ -84,6 +84,14 @@ test.each([
   ['Dove soap', ['Dove Soap']],
   ['a strap for my watch', ['Strap for Watches']],
   ['shirts under $50', ['Linen Shirt', 'T-Shirt']],
+  ['heyy any chance u got a mug? lol', ['Coffee Mug']],
+  ['sorry to bother you, my mum wants a scarf', ['Wool Scarf Grey XL']],
+  ['slt je voudrais savoir le prix du Red Cap stp', ['Red Cap']],
+  ['2x dove soap plz', ['Dove Soap']],
+  ['scarf size XL', ['Wool Scarf Grey XL']],
+  ['shirt <20', ['T-Shirt']],
+  ['shirt around $70', ['Flannel Shirt']],
+  ['shirt between $60-$70', ['Flannel Shirt']],
   ['shirt between 60 and 70', ['Flannel Shirt']],
   ['anything over 1.200,50 €?', ['Théière en grès']],
   ['your cheapest shirt', ['Linen Shirt', 'Flannel Shirt', 'T-Shirt']],
@@ -111,6 +119,10 @@ test.each(
     'linen shirt under 10',
     "I don't want a mug",
     'Where is my shirt?',
+    'where is the shirt i got',
+    'when will the linen shirt come',
+    'can i sell you a mug',
+    'Is the linen shirt in stock in M?',
     'is it in stock?',
     'Do you ship to Peru?',
     '???',
@@ -119,6 +131,10 @@ test.each(
   ].map((lines) => [lines]),
 )('%j is handed over', async (lines) => {
   expect(await offered(lines)).toBe('handover');
+});
+
+test('a colour is not said to be in stock, since only the whole product is counted', async () => {
+  expect((await ask('Is the linen shirt in stock in white?')).text).toBe('Here is what I found.');
 });
 
 test('a word from a description comes with its sentence, which may deny it', async () => {

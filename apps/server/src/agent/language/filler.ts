@@ -10,9 +10,9 @@ const FILLER_WORDS: Record<Locale, string> = {
     buy by called can carry check choose collection come comes could currently day details did do does else
     find for from get give go going good got great guys had has have having here how hows i id if im in info
     information interested into is it item items its just kind kinds know let like list ll look looking instagram online saw seen site trying website love lovely
-    m many maybe me might more much need needed new nice now of offer on one ones only options or order other
+    many maybe me might more much need needed new nice now of offer on one ones only options or order other
     pair pairs perhaps piece please pls policy possible product products purchase quick question r range really
-    recommend right s search searching see seeking selection sell selling shop should show so some something
+    recommend right search searching see seeking selection sell selling shop should show so some something
     sort still store suggest take takes tell that thats the them then there theres these they think this
     those three to today two type types u ur us ve want wanted wanting was we well were what whats when where
     which will wish with wonder wondering would ya you your yours d re`,
@@ -42,8 +42,30 @@ const FILLER_WORDS: Record<Locale, string> = {
     se seu sua tem ter um uma umas uns vende vendem ver voce voces vossa vosso politica fazem`,
 };
 
+/** Chat shorthand, exclamations and the verbs of polite asking. None may name a thing or a fault. */
+const CHATTER: Record<Locale, string> = {
+  en: `abt actually ah ahh alright anyone anyway anyways apologies asap ask asking atm aw basically bit bro
+    btw buying checking curious definitely dude em enquire enquiring enquiry erm fancy folks getting
+    gimme gonna gorgeous gotta grab haha hmm honestly hope hoping idk ill inquire inquiring inquiry ive kinda kindly
+    lemme likes literally lmk lol loves madam mate needs nvm oh omg ooh oops pleas plez plz possibly
+    preferably ps purchasing quickly rn sir smth somethin sorry specifically sth tbh tho though thinking
+    uh um umm w wanna wants wat whether wondered wow writing wut y yall yeah yep yes yet youre youve`,
+  fr: `ah aimerai bah ben bref dire dites donc euh excusez interesse interessee juste mdr oui pardon possible
+    qqch question savoir stp tjrs tjs vs voila voudrai vraiment`,
+  es: `ah bueno consulta decir decirme disculpa disculpe duda gusta jaja oye perdon podrian porfa porfavor
+    porfis pregunta pues q saber tendrian tendran ud uds xfa`,
+  de: `ach also eigentlich entschuldigung evtl frage fragen gruss grusse habe hattet ja kurz kurze lg
+    mfg ne nen ob schon sagen vg vielleicht wissen wollte`,
+  it: `allora cortesia dire dirmi domanda gentilmente interessa piacere potrei sapere scusa scusate scusi
+    volevo`,
+  pt: `ai desculpa duvida entao gente kkk pergunta pf pfv pra q saber sera teria vc vcs`,
+};
+
 const FILLER = new Map(
-  LOCALES.map((locale) => [locale, new Set(FILLER_WORDS[locale].split(/\s+/))]),
+  LOCALES.map((locale) => [
+    locale,
+    new Set(`${FILLER_WORDS[locale]} ${CHATTER[locale]}`.split(/\s+/)),
+  ]),
 );
 
 export function isFiller(word: string, locale: Locale): boolean {

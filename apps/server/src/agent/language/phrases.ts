@@ -19,8 +19,8 @@ export function countPhrasesOf(locale: Locale, words: string): number {
 }
 
 export const GREETING = telling(
-  `(?:hi|hello|hey|hiya)(?:_there)? good_(?:morning|afternoon|evening|day) how_are_you
-   bonjour bonsoir salut coucou
+  `(?:hi+|hello+|he+y+a?|hiya|howdy|^yo(?!_yo)|^dear(?=_sir|_madam))(?:_there|_all|_team)? good_(?:morning|afternoon|evening|day) how_are_you
+   bonjour bonsoir salut coucou bjr bsr slt
    hola buen(?:os|as)(?:_(?:dias|tardes|noches))?
    hallo guten_(?:tag|morgen|abend) servus moin
    ciao buongiorno buonasera salve
@@ -28,7 +28,7 @@ export const GREETING = telling(
 );
 
 export const THANKS = telling(
-  `thanks?(?:_you)?(?:_(?:very|so)_much|_a_lot)? thx cheers perfect awesome (?:good)?bye
+  `thanks?(?:_you)?(?:_(?:very|so)_much|_a_lot)? thx thanx tnx tysm ty$ (?:kind_|best_)?regards cheers perfect awesome (?:good)?bye
    merci(?:_beaucoup|_bien)? parfait d_accord au_revoir
    (?:muchas_)?gracias perfecto adios
    danke(?:_?schon|_sehr)? vielen_dank perfekt tschuss
@@ -37,10 +37,10 @@ export const THANKS = telling(
 );
 
 /** The same in every language. */
-export const OKAY = anyOf('ok(?:ay)? ^(?:cool|great|super)$', 'g');
+export const OKAY = anyOf('ok(?:ay)? ^(?:cool|great|super)(?=$|_(?:and|how|is|do|what)\\b)', 'g');
 
 export const PRICE = telling(
-  `how_much prices? priced pricing costs?
+  `how_much set_me_back prices? priced pricing costs?
    (?:a_)?combien prix tarifs? coute(?:nt)?
    cuanto(?:_valen?)? cuestan? precios?
    wie_?viel kostet kosten preise? teuer
@@ -49,7 +49,7 @@ export const PRICE = telling(
 );
 
 export const STOCK = telling(
-  `(?:in|out_of)_stock stock(?:ed)? available availability sold_out left how_many
+  `(?:in|out_of)_stock stock(?:ed)? avail(?:able|ability)? for_sale sold_out left how_many
    en_stock dispo(?:nibles?|nibilite)? epuisee?s? restent? rupture
    disponibles? disponibilidad existencias quedan? agotad[oa]s?
    auf_lager verfugbar vorratig lieferbar ausverkauft
@@ -81,10 +81,20 @@ export const BROWSE = telling(
    o_que_(?:voces_)?vendem (?:seus|os)_produtos`,
 );
 
+/** Turns of phrase that ask for nothing, though their words might elsewhere. */
+export const ASIDE = anyOf(
+  String.raw`i_m (?:by_)?any_chance to_bother_you happen_to help_me (?:cant|can_t|cannot)_find to_pick_up
+   send_me(?=_(?:a|the)_link) (?:link|pics?|photos?)_(?:of|to|for) n(?=_than?[xk]|_thx) back(?=_in_stock)
+   \d{1,2}x \d{1,2}(?=_of_(?:the|your|th[eo]se)\b) size(?=_(?:x*[sml]|\d+|small|medium|large)\b)`,
+  'g',
+);
+
+const RELATIVE = `(?:wife|husband|partner|(?:girl|boy)?friend|[bg]f|m[ou]m|mother|dad|father|son|daughter|sister|brother)`;
+
 /** Who a purchase is for, which no catalog says. */
 export const RECIPIENT = anyOf(
   `(?:as|for)_an?_(?:birthday_|christmas_)?(?:gift|present) an?_(?:birthday_|christmas_)?(?:gift|present)(?=_for)
-   for_(?:my|our|a)_(?:wife|husband|partner|(?:girl|boy)?friend|m[ou]m|mother|dad|father|son|daughter|sister|brother|birthday) for_myself
+   for_(?:my|our|a)_(?:${RELATIVE}|birthday) for_myself my_${RELATIVE}(?=_(?:wants|needs|likes|loves|would))
    (?:en|comme)_cadeau pour_(?:mon|ma|une?)_(?:femme|mari|amie?|copine|copain|mere|pere|fils|fille|soeur|frere)
    (?:de|como|para)_regalo para_(?:mi|una?)_(?:mujer|espos[oa]|marido|novi[oa]|amig[oa]|madre|padre|hij[oa]|herman[oa])
    als_geschenk fur_meinen?_(?:frau|mann|freund(?:in)?|mutter|vater|sohn|tochter|schwester|bruder)
@@ -100,7 +110,14 @@ const MY = 'my mon ma mes mis mein(?:e[mnr]?)? mio mia miei meus? minhas?';
 export const FOR_MY = new RegExp(`(${anyOf(FOR).source}) ${anyOf(`${MY} mi`).source}`, 'g');
 
 /** Any other "my" is about an order or a thing already owned, which only the team can look into. */
-export const OWNED = anyOf(`${MY} mi_pedido i_(?:bought|ordered|received|paid)`);
+export const OWNED = anyOf(
+  `${MY} mi_pedido (?:i|ive|i_ve|just)_(?:bought|ordered|received|paid|got) ^got_the`,
+);
+
+/** Made of filler alone, yet no search: an offer to sell, or a question of when. */
+export const OTHER_BUSINESS = anyOf(
+  `(?:i|we|to)_sell (?:you|u)_(?:buy|take_back) when(?=_.*\\b(?:comes?|get|be_here)\\b)`,
+);
 
 /** Points at what was just shown: "do you have it in blue?" */
 export const POINTS_BACK = anyOf(

@@ -11,21 +11,30 @@ const UNIT = String.raw`(?:%|(?:[cm]?m|k?g|lbs?|oz|m?l|[gt]b|w|inch(?:es)?|days?
 const AMOUNT = String.raw`(?:${CURRENCY} ?)?(\d+(?:[.,]\d+| \d{3}\b)*)(?![\da-z]|[.,]\d| ?${UNIT})(?: ?${CURRENCY})?`;
 
 const AT_MOST =
-  anyOf(`under below (?:less|cheaper|no_more|not_more)_than up_to at_most max(?:imum|imal|imo)?
+  anyOf(`under below (?:less|cheaper)_th[ae]n (?:no|not|nothing)_(?:over|above|more_than) up_to at_most max(?:imum|imal|imo)?
   budget(?:_is|_of)? moins_de jusqu.a (?:por_)?menos_de por_debajo_de hasta unter bis(?:_zu)? weniger_als hochstens
   sotto(?:_i)? meno_di fino_a massimo ate abaixo_de`);
 const AT_LEAST =
   anyOf(`over above more_than at_least plus_de mas_de uber mehr_als sopra(?:_i)? piu_di
   mais_de acima_de`);
+const ABOUT = anyOf('around about roughly approx environ autour_de unos etwa ca circa cerca_de');
+const ABOUT_SHARE = 0.25;
 
 const BOUNDS: [RegExp, (amounts: number[]) => PriceRange][] = [
   [
-    new RegExp(String.raw`\b(?:between|entre|zwischen|tra) ${AMOUNT} (?:and|et|y|und|e) ${AMOUNT}`),
+    new RegExp(
+      String.raw`\b(?:between|entre|zwischen|tra) ${AMOUNT} ?(?:and|to|et|y|und|e|-) ?${AMOUNT}`,
+    ),
     (amounts) => ({ min: Math.min(...amounts), max: Math.max(...amounts) }),
   ],
-  [new RegExp(`${AT_MOST.source} ?${AMOUNT}`), ([max]) => ({ max })],
+  [new RegExp(`(?:${AT_MOST.source}|<) ?(?:${ABOUT.source} )?${AMOUNT}`), ([max]) => ({ max })],
   [new RegExp(`${AMOUNT} (?:or less|or under|max(?:imum)?)\\b`), ([max]) => ({ max })],
   [new RegExp(`${AT_LEAST.source} ?${AMOUNT}`), ([min]) => ({ min })],
+  [
+    // Without a currency it may as well be a count or a size.
+    new RegExp(`${ABOUT.source} (?=${CURRENCY}|[\\d.,]+ ?${CURRENCY})${AMOUNT}`),
+    ([price = 0]) => ({ min: price * (1 - ABOUT_SHARE), max: price * (1 + ABOUT_SHARE) }),
+  ],
 ];
 
 const MONEY = new RegExp(String.raw`${CURRENCY} ?\d|\d ?${CURRENCY}`, 'i');

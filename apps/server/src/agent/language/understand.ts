@@ -1,8 +1,9 @@
 import type { Locale } from '@live-chat/protocol';
+import { fold } from '../../catalog/fold';
 import { isFiller, localeOfQuestion } from './filler';
 import * as phrases from './phrases';
 import { takePriceRange, type PriceRange } from './price-range';
-import { fold, wordsOf } from './words';
+import { wordsOf } from './words';
 
 const LONGEST_QUESTION = 500;
 
@@ -25,7 +26,7 @@ export interface Understanding {
   browses: boolean;
   asksPrice: boolean;
   asksStock: boolean;
-  /** It is about the visitor's own order, or too long to be a search. */
+  /** It is about the visitor's own order or other business, or too long to be a search. */
   isOutOfReach: boolean;
   pointsBack: boolean;
 }
@@ -38,11 +39,12 @@ export function understand(whole: string, known: Locale): Understanding {
   let unread = wordsOf(rest).join(' ');
   const take = (pattern: RegExp, replacement = ''): boolean => {
     const before = unread;
-    unread = unread.replace(pattern, replacement);
+    unread = unread.replace(pattern, replacement).replace(/ +/g, ' ').trim();
     return unread !== before;
   };
 
   take(/\byour hours\b/, 'opening');
+  take(phrases.ASIDE);
   take(phrases.RECIPIENT);
   take(phrases.FOR_MY, '$1');
   const order = take(phrases.CHEAPEST) ? 'cheapest' : take(phrases.DEAREST) ? 'dearest' : undefined;
@@ -52,8 +54,9 @@ export function understand(whole: string, known: Locale): Understanding {
     browses: take(phrases.BROWSE),
     asksStock: take(phrases.STOCK),
     asksPrice: take(phrases.PRICE),
-    isOutOfReach: text !== whole || phrases.OWNED.test(unread),
-    pointsBack: phrases.POINTS_BACK.test(unread.trim()),
+    isOutOfReach:
+      text !== whole || phrases.OWNED.test(unread) || phrases.OTHER_BUSINESS.test(unread),
+    pointsBack: phrases.POINTS_BACK.test(unread),
   };
   const words = wordsOf(unread).filter((word) => !isFiller(word, locale) && !isLink(word));
   const head = words.at(locale === 'en' || locale === 'de' ? -1 : 0);

@@ -1,11 +1,4 @@
-/** Lower case, without accents. */
-export function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase()
-    .replaceAll('ß', 'ss');
-}
+import { fold } from '../../catalog/fold';
 
 /** The folded words of a text. "Men's" is one word, as shops often write it. */
 export function wordsOf(text: string): string[] {

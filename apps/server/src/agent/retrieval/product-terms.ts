@@ -1,6 +1,7 @@
 import type { Product } from '@live-chat/protocol';
+import { fold } from '../../catalog/fold';
 import { SERVES, SUITS, VARIANT } from '../language/phrases';
-import { fold, stemOf, wordsOf } from '../language/words';
+import { stemOf, wordsOf } from '../language/words';
 
 export type Listing = Pick<
   Product,
