@@ -45,6 +45,12 @@ async function inLanguage(
   return { text, attachments, translation: translation === text ? null : (translation ?? null) };
 }
 
+/** The same for the same replies, by which a mailbox knows a repeat. */
+function messageIdOf({ signer, publicUrl }: Context, address: string, replies: Message[]): string {
+  const name = signer.hash([address, ...replies.map(({ id }) => id)].join());
+  return `<${name}@${new URL(publicUrl()).hostname}>`;
+}
+
 async function composeMail(
   context: Context,
   { siteId, visitor }: Conversation,
@@ -62,7 +68,7 @@ async function composeMail(
   for (const reply of waiting) {
     replies.push(await inLanguage(context, reply, visitor.language, shutdown));
   }
-  return replyMail({
+  const mail = replyMail({
     to: address,
     locale,
     siteName: site.name,
@@ -70,11 +76,13 @@ async function composeMail(
     resumeUrl: page && (await resumeLink(context, page, { id: visitor.id, email: address })),
     unsubscribeUrl: await unsubscribeLink(context, { siteId, address }, locale),
   });
+  return { ...mail, messageId: messageIdOf(context, address, waiting) };
 }
 
 /**
  * Mails the replies that a visitor has left unseen, or returns how long to wait before asking
- * again. They are marked only once the mail server has them, so a crash loses none.
+ * again. They are marked only once the mail server has them, so a crash loses none, though one
+ * between the two sends the mail again.
  */
 export async function mailReplies(
   context: Context,

@@ -12,6 +12,8 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** Without one, each send gets its own. */
+  messageId?: string;
   headers?: Record<string, string>;
 }
 

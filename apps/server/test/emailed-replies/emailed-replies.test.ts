@@ -128,6 +128,18 @@ describe('when a reply is mailed', () => {
     expect((await owner.messages(conversationId))[1].emailedAt).not.toBeNull();
   });
 
+  it('keeps its Message-ID if it must go again, and the next mail has another', async () => {
+    const { send, mailed } = await setUp();
+    send.mockRejectedValueOnce(new Error('The connection ended before the answer'));
+    await mailed('First');
+    await mailed('Second');
+
+    const [first, repeat, second] = send.mock.calls.map(([{ messageId }]) => messageId);
+    expect(first).toMatch(/^<[\w-]+@[^>]+>$/);
+    expect(repeat).toBe(first);
+    expect(second).not.toBe(first);
+  });
+
   it('is not tried again, or marked, if there is no such mailbox', async () => {
     const { owner, conversationId, send, mailed } = await setUp();
     send.mockRejectedValue(Object.assign(new Error(), { response: '550 5.1.1 No such user' }));
