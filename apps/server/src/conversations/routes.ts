@@ -88,6 +88,7 @@ function readRoutes(app: App, context: Context): void {
     },
     async (request) => {
       const conversation = await visibleConversation(context, actorOf(request), request.params.id);
+      request.threadRead = { conversationId: conversation.id, before: request.query.before };
       return messagePage(context.db, conversation, request.query);
     },
   );

@@ -1,7 +1,7 @@
 import { LOCALES } from '@live-chat/protocol';
 // At start-up, since loading it later would hold up every chat for a third of a second.
 import { eld } from 'eld/extrasmall';
-import { wordsOf } from './verbatim';
+import { proseOf } from './verbatim';
 
 /** "ok", "ciao" and "no problem" are said in many languages. */
 const MIN_LETTERS = 12;
@@ -32,7 +32,7 @@ function scoresOf(words: string): Record<string, number> {
 
 /** The language of a line, which is the writer's known one unless it clearly is not. */
 export function detectLanguage(text: string, known: string): string {
-  const words = wordsOf(text);
+  const words = proseOf(text);
   if (words.replaceAll(' ', '').length < MIN_LETTERS) return known;
   if (known === 'en' && isPlainlyEnglish(words)) return known;
   if (isName(words)) return known;

@@ -1,8 +1,5 @@
-import type { MessageQuery } from '@live-chat/protocol';
-import type { FastifyRequest } from 'fastify';
 import { afterCommit } from '../db/transaction';
 import type { Feature } from '../feature';
-import { visitorOf } from '../http/guard';
 import { Translator } from './translator';
 
 declare module 'fastify' {
@@ -10,17 +7,6 @@ declare module 'fastify' {
     /** Set by a route that shows someone a page of a thread, which may lack translations. */
     threadRead?: { conversationId: string; before?: number };
   }
-}
-
-type Reading = FastifyRequest<{ Params: { id: string }; Querystring: MessageQuery }>;
-
-/** The conversation whose messages a call has listed, if it is such a call. */
-function conversationRead(request: Reading): string | undefined {
-  if (request.method !== 'GET') return undefined;
-  const { url } = request.routeOptions;
-  if (url === '/conversations/:id/messages') return request.params.id;
-  const isFirstPoll = url === '/visitor/updates' && !('cursor' in request.query);
-  return url === '/visitor/messages' || isFirstPoll ? visitorOf(request).visitorId : undefined;
 }
 
 export const startTranslation: Feature = (app, context, writer) => {
@@ -36,10 +22,9 @@ export const startTranslation: Feature = (app, context, writer) => {
     return Promise.resolve();
   });
 
-  app.addHook('onResponse', (request, reply, done) => {
-    const reading = request as Reading;
-    const conversationId = reply.statusCode === 200 && conversationRead(reading);
-    if (conversationId) translator.read(conversationId, reading.query.before);
+  app.decorateRequest('threadRead');
+  app.addHook('onResponse', ({ threadRead }, _reply, done) => {
+    if (threadRead) translator.read(threadRead.conversationId, threadRead.before);
     done();
   });
 

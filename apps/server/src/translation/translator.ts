@@ -7,7 +7,7 @@ import { detectLanguage } from './detect-language';
 import { FairQueue } from './fair-queue';
 import { ReaderLocales } from './reader-locales';
 import { translate } from './translate';
-import { wordsOf } from './verbatim';
+import { proseOf } from './verbatim';
 
 const QUEUE_LIMITS = { running: 3, waitingPerSite: 200, waitingPerConversation: 50 };
 
@@ -87,7 +87,7 @@ export class Translator {
     const { id, conversationId, sender, sourceLang, translations, text } = message;
     const wanted = new Set(sender === 'visitor' ? team : [visitors, ...team]);
     wanted.delete(sourceLang);
-    if (wanted.size === 0 || wordsOf(text) === '') return;
+    if (wanted.size === 0 || proseOf(text) === '') return;
 
     const otherSide = sender === 'member' ? visitors : team[0];
     for (const language of wanted) {

@@ -14,7 +14,7 @@ const FIRST_STAND_IN = 100;
 const numbersIn = (text: string): string => (text.match(/\d+/g) ?? []).sort().join();
 
 /** The part of a text that is language, with single spaces between the words. */
-export function wordsOf(text: string): string {
+export function proseOf(text: string): string {
   const prose = text.replace(TOKEN, (token) => (isVerbatim(token) ? ' ' : token));
   return (prose.match(/\p{L}[\p{L}\p{M}'’]*/gu) ?? []).join(' ');
 }
