@@ -5,16 +5,12 @@ import type {
   ChannelSettings,
   CreatedApiKey,
   NewApiKey,
-  Page,
 } from '@live-chat/protocol';
 import { http } from './http';
+import { fetchList } from './lists';
 import { queryClient } from './query-client';
 
-async function fetchAll<Item>(path: string): Promise<Item[]> {
-  return (await http.get<Page<Item>>(path)).data.items;
-}
-
-export const fetchApiKeys = (): Promise<ApiKey[]> => fetchAll('/api-keys');
+export const fetchApiKeys = (): Promise<ApiKey[]> => fetchList('/api-keys');
 
 export async function createApiKey(key: NewApiKey): Promise<CreatedApiKey> {
   return (await http.post<CreatedApiKey>('/api-keys', key)).data;
@@ -24,7 +20,7 @@ export async function revokeApiKey(id: string): Promise<void> {
   await http.delete(`/api-keys/${id}`);
 }
 
-export const fetchChannels = (): Promise<Channel[]> => fetchAll('/channels');
+export const fetchChannels = (): Promise<Channel[]> => fetchList('/channels');
 
 /** With no id, a new one. */
 export async function saveChannel(settings: ChannelSettings, id?: string): Promise<void> {
@@ -42,7 +38,7 @@ export async function deleteChannel(id: string): Promise<void> {
 export const channelEntriesKey = (channelId: string): string[] => ['channel-entries', channelId];
 
 export const fetchChannelEntries = (channelId: string): Promise<ChannelEntry[]> =>
-  fetchAll(`/channels/${channelId}/entries`);
+  fetchList(`/channels/${channelId}/entries`);
 
 export function refreshChannelEntries({ channelId }: { channelId: string }): void {
   void queryClient.invalidateQueries({ queryKey: channelEntriesKey(channelId) });

@@ -1,5 +1,6 @@
-import type { Invite, InvitePreview, Membership, Page } from '@live-chat/protocol';
+import type { Invite, InvitePreview, Membership } from '@live-chat/protocol';
 import { http } from './http';
+import { fetchList } from './lists';
 
 export interface Team {
   /** Of the user's own account, the owner first. */
@@ -11,15 +12,11 @@ export interface Team {
 
 export async function fetchTeam(): Promise<Team> {
   const [members, invites, memberships] = await Promise.all([
-    http.get<Page<Membership>>('/members'),
-    http.get<Page<Invite>>('/invites'),
-    http.get<Page<Membership>>('/memberships'),
+    fetchList<Membership>('/members'),
+    fetchList<Invite>('/invites'),
+    fetchList<Membership>('/memberships'),
   ]);
-  return {
-    members: members.data.items,
-    invites: invites.data.items,
-    joined: memberships.data.items.filter(({ role }) => role === 'member'),
-  };
+  return { members, invites, joined: memberships.filter(({ role }) => role === 'member') };
 }
 
 export async function assignSites({

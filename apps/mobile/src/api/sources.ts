@@ -1,14 +1,16 @@
-import type { CatalogSource, FileImport, NewSource, Page } from '@live-chat/protocol';
+import type { CatalogSource, FileImport, NewSource } from '@live-chat/protocol';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { http } from './http';
+import { fetchList } from './lists';
+import { postFile } from './post-file';
 
 /** Long enough to send 10 MB on a slow link and have it read. */
 const IMPORT_TIMEOUT_MS = 5 * 60_000;
 
 const sourcesOf = (siteId: string): string => `/sites/${siteId}/sources`;
 
-export async function fetchSources(siteId: string): Promise<CatalogSource[]> {
-  return (await http.get<Page<CatalogSource>>(sourcesOf(siteId))).data.items;
+export function fetchSources(siteId: string): Promise<CatalogSource[]> {
+  return fetchList(sourcesOf(siteId));
 }
 
 export async function connectSource(siteId: string, source: NewSource): Promise<void> {
@@ -23,17 +25,11 @@ export async function removeSource({ siteId, id }: CatalogSource): Promise<void>
   await http.delete(`${sourcesOf(siteId)}/${id}`);
 }
 
-export async function importProductFile(
+export function importProductFile(
   siteId: string,
   { file, uri, name, mimeType = 'application/octet-stream' }: DocumentPickerAsset,
 ): Promise<FileImport> {
-  const form = new FormData();
-  form.append('name', name);
-  // A browser's picker gives the file itself; React Native reads it from its address.
-  form.append('file', file ?? ({ uri, name, type: mimeType } as unknown as Blob), name);
-  const { data } = await http.post<FileImport>(`${sourcesOf(siteId)}/file`, form, {
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: IMPORT_TIMEOUT_MS,
-  });
-  return data;
+  // Only a browser's picker gives the file itself.
+  const part = file ?? { uri, name, type: mimeType };
+  return postFile(`${sourcesOf(siteId)}/file`, name, part, { timeout: IMPORT_TIMEOUT_MS });
 }

@@ -1,5 +1,6 @@
 import type { QueuedFile } from '@live-chat/sync';
 import { Directory, File, Paths } from 'expo-file-system';
+import type { FormPart } from '../api/post-file';
 
 /** The files of this device: a phone's file system here, a browser's storage in the twin. */
 export interface DeviceFiles {
@@ -10,13 +11,14 @@ export interface DeviceFiles {
   /** An address to draw a kept file from. Pass it to `discard` afterwards. */
   addressOf(id: string): Promise<string>;
   /** A kept file as a part of a form. Null if it is gone. */
-  formPart(file: QueuedFile): Promise<Blob | null>;
+  formPart(file: QueuedFile): Promise<FormPart | null>;
   /** Frees a temporary file, such as a picker's copy. Any other address is left alone. */
   discard(uri: string): void;
 }
 
 // Looked up on each use and never stored: iOS moves the app's folders when it updates the app.
 const keptFolder = (): Directory => new Directory(Paths.document, 'outbox');
+// With no extension, from which iOS would guess a type and send that in place of ours.
 const keptFile = (id: string): File => new File(keptFolder(), id);
 
 function remove(file: File): void {
@@ -37,9 +39,7 @@ export const deviceFiles: DeviceFiles = {
 
   formPart({ id, name, mime }) {
     const file = keptFile(id);
-    // React Native streams a part from disk when given its address in place of a Blob.
-    const part = { uri: file.uri, name, type: mime } as unknown as Blob;
-    return Promise.resolve(file.exists ? part : null);
+    return Promise.resolve(file.exists ? { uri: file.uri, name, type: mime } : null);
   },
 
   discard(uri) {

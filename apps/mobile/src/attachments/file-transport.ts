@@ -1,6 +1,7 @@
 import { ApiError, type Attachment, type SignedLink } from '@live-chat/protocol';
 import type { FileTransport } from '@live-chat/sync';
 import { http } from '../api/http';
+import { postFile } from '../api/post-file';
 import { deviceFiles } from './device-files';
 import { isDrawable } from './picked-file';
 import { pictureCache } from './picture-cache';
@@ -9,19 +10,14 @@ export const fileTransport: FileTransport = {
   async upload(file, options) {
     const part = await deviceFiles.formPart(file);
     if (!part) throw new ApiError('attachment_missing', 'The file is no longer on this device');
-    const form = new FormData();
-    // React Native percent-encodes a part's own file name.
-    form.append('name', file.name);
-    form.append('file', part, file.name);
-    const { data } = await http.post<Attachment>('/uploads', form, {
-      headers: { 'Content-Type': 'multipart/form-data' },
+    const sent = await postFile<Attachment>('/uploads', file.name, part, {
       // A slow link may take minutes. The queue aborts an upload that stops moving.
       timeout: 0,
       signal: options.signal,
       onUploadProgress: ({ progress = 0 }) => options.onProgress(progress),
     });
-    if (isDrawable(data)) await Promise.allSettled([pictureCache.adopt(data.key, file.id)]);
-    return data;
+    if (isDrawable(sent)) await Promise.allSettled([pictureCache.adopt(sent.key, file.id)]);
+    return sent;
   },
 
   release: ({ id }) => deviceFiles.release(id),

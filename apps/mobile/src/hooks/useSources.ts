@@ -1,13 +1,8 @@
 import { ApiError, LIMITS, type CatalogSource, type FileImport } from '@live-chat/protocol';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { fetchSources, importProductFile } from '../api/sources';
+import { useListWrite } from './useListWrite';
 
 const POLL_MS = 1500;
 const SOURCES = 'sources';
@@ -25,15 +20,10 @@ export function useSources(siteId: string): UseQueryResult<CatalogSource[]> {
   });
 }
 
-/** A write that counts as done once the list of sources shows it. */
 export function useSourceWrite<Input, Result>(
   write: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
-  const queries = useQueryClient();
-  return useMutation({
-    mutationFn: write,
-    onSuccess: () => queries.invalidateQueries({ queryKey: [SOURCES] }),
-  });
+  return useListWrite([SOURCES], write);
 }
 
 /** Has the user pick a product file, and sends it. Gives null if they picked none. */

@@ -1,13 +1,8 @@
 import type { Site } from '@live-chat/protocol';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { fetchTeam, type Team } from '../api/members';
 import { ACCOUNT_QUERIES } from '../api/profile';
+import { useListWrite } from './useListWrite';
 import { useSites } from './useSites';
 
 const queryKey = [...ACCOUNT_QUERIES, 'team'];
@@ -16,15 +11,10 @@ export function useTeam(): UseQueryResult<Team> {
   return useQuery({ queryKey, queryFn: fetchTeam });
 }
 
-/** A write that counts as done once the team shows it. */
 export function useTeamWrite<Input, Result>(
   write: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
-  const queries = useQueryClient();
-  return useMutation({
-    mutationFn: write,
-    onSuccess: () => queries.invalidateQueries({ queryKey }),
-  });
+  return useListWrite(queryKey, write);
 }
 
 /** The sites of the account that the user owns. */
