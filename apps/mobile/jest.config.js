@@ -19,7 +19,7 @@ function project(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/hermes.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.js'],
     transform: {
       // Jest loads modules with require, those behind `import()` included.

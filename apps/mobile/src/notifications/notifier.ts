@@ -73,6 +73,8 @@ export const notifier: Notifier = {
   },
 
   async showUnreadCount(count) {
+    // On Android a count of zero takes back every notification, those of channels too.
+    if (count === 0 && Platform.OS === 'android') return;
     await Notifications.setBadgeCountAsync(count);
   },
 };

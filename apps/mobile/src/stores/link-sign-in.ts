@@ -6,6 +6,7 @@ import type { IncomingLink } from '../config/incoming-link';
 import { openInvite } from '../navigation/actions';
 import { chooseServer, useChosenServer } from './chosen-server';
 import { displacedBy, redeem, signIn, type Newcomer } from './sign-in';
+import { noteSpentLink, wasSpentHere } from './spent-link';
 import { keepInvite } from './waiting-invite';
 
 export type LinkStep =
@@ -16,6 +17,8 @@ export type LinkStep =
 
 /** How far an opened link has got. Null when there is none. */
 export const useLinkStep = create<{ step: LinkStep | null }>(() => ({ step: null }));
+
+const isSignedIn = (): boolean => isActive(sessionKeeper.store.getState().session);
 
 /** Anyone can write a link, so a server is not contacted on a link's word alone. */
 export function receiveLink(link: IncomingLink): void {
@@ -34,12 +37,14 @@ function followInvite(link: IncomingLink): void {
   keepInvite(link);
   chooseServer(link.server);
   useLinkStep.setState({ step: null });
-  if (isActive(sessionKeeper.store.getState().session)) openInvite(link.token);
+  if (isSignedIn()) openInvite(link.token);
 }
 
 function followSignIn({ server, token }: IncomingLink): void {
   advance(async () => {
+    if (isSignedIn() && (await wasSpentHere(token))) return null;
     const newcomer = await redeem(server, { token });
+    await noteSpentLink(token);
     const current = displacedBy(newcomer);
     if (current) return { name: 'other-user', newcomer, currentEmail: current.me.user.email };
     await signIn(newcomer);

@@ -12,6 +12,7 @@ import { teamApi } from '../api/team-api';
 import { teamSocket } from '../api/team-socket';
 import { fileTransport } from '../attachments/file-transport';
 import { resumeWhenPossible } from './resume-when-possible';
+import { forgetUnsentFiles } from './unsent-files';
 
 /** The signed-in user's client, once it has read its cache. */
 export const useRunningClient = create<{ client: TeamClient | null }>(() => ({ client: null }));
@@ -73,6 +74,7 @@ function retire({ wipe }: { wipe: boolean }): void {
   if (wipe) {
     lastWipe = Promise.allSettled([
       client.wipe(),
+      forgetUnsentFiles(),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
     ]);

@@ -4,7 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { sessionKeeper } from '../../src/api/http';
 import { AgentScreen } from '../../src/screens/agent/AgentScreen';
 import { fakeHttp } from '../support/fake-http';
-import { ME, page } from '../support/records';
+import { page, SESSION } from '../support/records';
 import { renderSignedIn } from '../support/render';
 
 jest.mock('../../src/navigation/actions');
@@ -17,8 +17,7 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function addSource(handlers) {
-  const tokens = { sessionToken: 'session', refreshToken: 'refresh' };
-  await sessionKeeper.replace({ server: 'https://chat.example', me: ME, tokens });
+  await sessionKeeper.replace(SESSION);
   const calls = fakeHttp({ 'GET /sites/site-1/sources': () => page([]), ...handlers });
   await renderSignedIn(<AgentScreen siteId="site-1" />);
   await screen.findByText(/No sources yet/);

@@ -1,4 +1,5 @@
 import { ApiError } from '@live-chat/protocol';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -45,7 +46,8 @@ function fakeDecoder() {
   });
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
   globalThis.FormData = NativeFormData;
   if (keptFolder.exists) keptFolder.delete();
   fakeDecoder();
@@ -99,6 +101,8 @@ test('a file stays in the document folder until its message is acknowledged', as
   const kept = new File(keptFolder, id);
   expect(kept.size).toBe(2000);
   expect(new File(Paths.cache, 'picked-0').exists).toBe(false);
+  // iOS would send the type of the extension in place of the part's own.
+  expect(kept.name).not.toContain('.');
   // An address would not survive an update of the app.
   expect([...storage.values.values()].join()).not.toContain('file://');
   expect(jest.mocked(http.post).mock.calls[0][1].getParts()).toMatchObject([
@@ -185,4 +189,21 @@ test('a file that cannot be stored stays in the tray, and goes at the next try',
   storage.isFull = false;
   const { id } = await queuedFile(client);
   expect(new File(keptFolder, id).size).toBe(2000);
+});
+
+test('a file left in the tray is asked for after a restart, until the user types', async () => {
+  const firstRun = await open({ online: false });
+  await pickDocuments({ 'sent.pdf': 1 });
+  await queuedFile(firstRun.client);
+  await pickDocuments({ 'left.pdf': 1 });
+  firstRun.unmount();
+
+  const secondRun = await open();
+  await screen.findByText('left.pdf was not sent before the app closed. Attach it again.');
+  fireEvent.changeText(screen.getByLabelText('Reply'), 'Here');
+  secondRun.unmount();
+
+  await open();
+  expect(screen.queryByText(/left\.pdf/)).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

@@ -1,67 +1,21 @@
+import { launch, linkTo, serve } from '../support/whole-app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { io } from 'socket.io-client';
-import { ScriptedWire } from '../../../../packages/sync/test/support/scripted-wire';
 import { sessionKeeper } from '../../src/api/http';
 import { queryClient } from '../../src/api/query-client';
 import { sessionVault } from '../../src/api/session-vault';
-import { App } from '../../src/App';
 import { ErrorBoundary } from '../../src/components/ErrorBoundary';
 import { openConversation } from '../../src/navigation/actions';
-import { useChosenServer } from '../../src/stores/chosen-server';
 import { useRunningClient } from '../../src/stores/running-client';
+import { unsentFilesOf } from '../../src/stores/unsent-files';
 import { fakeHttp } from '../support/fake-http';
-import { aConversation, aMessage, aSite, ME, page } from '../support/records';
-
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-jest.mock('../../src/theme/useLexend', () => ({ useLexend: () => true }));
-jest.mock('expo-image', () => ({
-  Image: Object.assign(() => null, { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() }),
-}));
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({
-  getLinkingURL: jest.fn(),
-  addEventListener: () => ({ remove() {} }),
-}));
-
-const SERVER = 'https://chat.example';
-const tokens = { sessionToken: 'session', refreshToken: 'refresh' };
-const linkTo = (server) => `livechat://sign-in?token=abc&server=${encodeURIComponent(server)}`;
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
-const serve = (overrides = {}) =>
-  fakeHttp({
-    'GET /auth/options': () => ({ mailDelivery: 'smtp' }),
-    'POST /auth/email/start': () => undefined,
-    'POST /auth/email/verify': () => tokens,
-    'POST /auth/sign-out': () => undefined,
-    'GET /me': () => ME,
-    'GET /sites': () => page([aSite()]),
-    'GET /conversations': () => page([aConversation()]),
-    'GET /conversations/counts': () => page([{ siteId: 'site-1', unread: 3, needsHuman: 0 }]),
-    'GET /conversations/conversation-1': () => aConversation(),
-    'GET /conversations/conversation-1/messages': () => ({ ...page([aMessage(1)]), revision: 1 }),
-    ...overrides,
-  });
-
-let wire;
-queryClient.setMutationDefaults([], { gcTime: Infinity });
-
-beforeEach(async () => {
-  wire = new ScriptedWire();
-  io.mockImplementation(() => wire);
-  getLinkingURL.mockReturnValue(null);
-  useChosenServer.setState({ server: SERVER });
-  await sessionKeeper.replace(null);
-  await AsyncStorage.clear();
-});
+import { press, type } from '../support/gestures';
+import { ME, page, SERVER, SESSION, TOKENS } from '../support/records';
 
 test('a self-hoster enters a server, signs in by code and lands on Sites', async () => {
   const calls = serve({ 'GET /sites': () => page([]) });
-  render(<App />);
+  launch();
   await press('Change server');
   await type('Server address', 'own.example/app');
   await type('Email', 'maya@example.com');
@@ -72,7 +26,11 @@ test('a self-hoster enters a server, signs in by code and lands on Sites', async
   await screen.findByText('No sites yet');
   const elsewhere = calls.filter(({ server }) => server !== 'https://own.example');
   expect(new Set(elsewhere.map(({ route }) => route))).toEqual(new Set(['GET /auth/options']));
-  expect(await sessionVault.read()).toEqual({ server: 'https://own.example', me: ME, tokens });
+  expect(await sessionVault.read()).toEqual({
+    server: 'https://own.example',
+    me: ME,
+    tokens: TOKENS,
+  });
 });
 
 test('Google is offered by the server that has it, and a closed page can be opened again', async () => {
@@ -80,12 +38,12 @@ test('Google is offered by the server that has it, and a closed page can be open
   const calls = serve({
     'GET /auth/options': ({ server }) => (server === own ? { googleClientId: 'web' } : {}),
     'POST /auth/google/start': () => ({ url: 'https://consent.example', ticket: 'ticket' }),
-    'POST /auth/google': () => tokens,
+    'POST /auth/google': () => TOKENS,
   });
   openAuthSessionAsync
     .mockResolvedValueOnce({ type: 'cancel' })
     .mockResolvedValueOnce({ type: 'success', url: 'livechat://google#google=a.b.c' });
-  render(<App />);
+  launch();
   await press('Change server');
   await type('Server address', 'own.ex');
   await type('Server address', 'own.example');
@@ -104,7 +62,7 @@ test('Google is offered by the server that has it, and a closed page can be open
   await press('Continue with Google');
 
   await screen.findByTestId('inbox-row');
-  expect(await sessionVault.read()).toEqual({ server: own, me: ME, tokens });
+  expect(await sessionVault.read()).toEqual({ server: own, me: ME, tokens: TOKENS });
   expect(calls.filter(({ route }) => route === 'POST /auth/google')).toMatchObject([
     { server: own, body: { idToken: 'a.b.c', ticket: 'ticket', locale: 'en' } },
   ]);
@@ -113,16 +71,14 @@ test('Google is offered by the server that has it, and a closed page can be open
 
 test('a link that starts the app signs in and lands on the Inbox, with its count', async () => {
   serve();
-  getLinkingURL.mockReturnValue(linkTo(SERVER));
-  render(<App />);
+  launch({ link: linkTo('sign-in', 'abc') });
   await screen.findByRole('tab', { name: 'Inbox · 3', selected: true });
   expect(await screen.findByText('Lucía M.')).toBeOnTheScreen();
 });
 
 test('a link to another server asks before that server is contacted', async () => {
   const calls = serve();
-  getLinkingURL.mockReturnValue(linkTo('https://other.example'));
-  render(<App />);
+  launch({ link: linkTo('sign-in', 'abc', 'https://other.example') });
   await screen.findByText(/This link is for the server at https:\/\/other\.example/);
   await press('Cancel');
   expect(await screen.findByText(SERVER)).toBeOnTheScreen();
@@ -132,8 +88,7 @@ test('a link to another server asks before that server is contacted', async () =
 
 test('a link is not spent twice when the network fails just after it was accepted', async () => {
   serve({ 'GET /me': undefined });
-  getLinkingURL.mockReturnValue(linkTo(SERVER));
-  render(<App />);
+  launch({ link: linkTo('sign-in', 'abc') });
   await screen.findByText(/reach the server/);
   serve({ 'POST /auth/email/verify': undefined });
   await press('Retry');
@@ -142,9 +97,9 @@ test('a link is not spent twice when the network fails just after it was accepte
 
 test('a conversation asked for before the app is up opens, and Back leads to the Inbox', async () => {
   serve();
-  await sessionKeeper.replace({ server: SERVER, me: ME, tokens });
+  await sessionKeeper.replace(SESSION);
   openConversation('conversation-1');
-  render(<App />);
+  launch();
   await screen.findByLabelText('Reply');
   await press('Back');
   expect(await screen.findByRole('tab', { name: /Inbox/, selected: true })).toBeOnTheScreen();
@@ -152,9 +107,9 @@ test('a conversation asked for before the app is up opens, and Back leads to the
 
 test('offline, the stored session opens, and signing out warns of the queue and wipes it', async () => {
   fakeHttp({});
-  wire.isReachable = false;
-  await sessionKeeper.replace({ server: SERVER, me: ME, tokens });
-  render(<App />);
+  await sessionKeeper.replace(SESSION);
+  await unsentFilesOf(ME.user.id, 'conversation-1').write(['guide.pdf']);
+  launch({ online: false });
   await press('Menu');
   await act(() => useRunningClient.getState().client.sendText('conversation-1', 'Yes'));
   await press('Sign out');

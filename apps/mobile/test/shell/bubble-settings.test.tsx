@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { sessionKeeper } from '../../src/api/http';
 import { BubbleScreen } from '../../src/screens/sites/BubbleScreen';
 import { fakeHttp } from '../support/fake-http';
-import { aSite, ME } from '../support/records';
+import { aSite, SESSION } from '../support/records';
 import { renderSignedIn } from '../support/render';
 
 jest.mock('../../src/navigation/actions');
@@ -12,8 +12,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 const open = (id) => renderSignedIn(<BubbleScreen siteId={id} />, { sites: [aSite({ id })] });
 
 beforeEach(async () => {
-  const tokens = { sessionToken: 'session', refreshToken: 'refresh' };
-  await sessionKeeper.replace({ server: 'https://chat.example', me: ME, tokens });
+  await sessionKeeper.replace(SESSION);
 });
 
 test('names a bad colour and a long welcome, then saves any colour as hex', async () => {

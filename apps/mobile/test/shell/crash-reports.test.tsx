@@ -3,10 +3,9 @@ import { sessionKeeper } from '../../src/api/http';
 import { ErrorBoundary } from '../../src/components/ErrorBoundary';
 import { reportCrash, watchForCrashes } from '../../src/crash-reports';
 import { fakeHttp } from '../support/fake-http';
-import { ME } from '../support/records';
+import { ME, SESSION } from '../support/records';
 
 const WORDS = 'My card ends in 4242';
-const tokens = { sessionToken: 'session', refreshToken: 'refresh' };
 
 function Broken() {
   throw new RangeError(`Cannot draw "${WORDS}"`);
@@ -23,10 +22,10 @@ test('a screen’s crash goes to its own server’s DSN, with the user’s id an
     'GET /auth/options': ({ server }) =>
       server === 'https://chat.example' ? { sentryDsn: 'https://key@sentry.example/1' } : {},
   });
-  await sessionKeeper.replace({ server: 'https://quiet.example', me: ME, tokens });
+  await sessionKeeper.replace({ ...SESSION, server: 'https://quiet.example' });
   const stop = watchForCrashes();
   reportCrash(new TypeError('On a server with no DSN'));
-  await sessionKeeper.replace({ server: 'https://chat.example', me: ME, tokens });
+  await sessionKeeper.replace(SESSION);
 
   render(
     <ErrorBoundary>

@@ -7,7 +7,7 @@ import { NewSiteScreen } from '../../src/screens/sites/NewSiteScreen';
 import { SiteScreen } from '../../src/screens/sites/SiteScreen';
 import { SitesScreen } from '../../src/screens/sites/SitesScreen';
 import { fakeHttp } from '../support/fake-http';
-import { aSite, ME } from '../support/records';
+import { aSite, SESSION } from '../support/records';
 import { renderSignedIn } from '../support/render';
 
 jest.mock('../../src/navigation/actions');
@@ -18,8 +18,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  const tokens = { sessionToken: 'session', refreshToken: 'refresh' };
-  await sessionKeeper.replace({ server: 'https://chat.example', me: ME, tokens });
+  await sessionKeeper.replace(SESSION);
 });
 
 test('with no sites, the empty state leads to the form', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { sessionKeeper } from '../../src/api/http';
 import { StatsScreen } from '../../src/screens/stats/StatsScreen';
 import { fakeHttp } from '../support/fake-http';
-import { aSite, ME } from '../support/records';
+import { aSite, SESSION } from '../support/records';
 import { renderSignedIn } from '../support/render';
 
 jest.mock('../../src/navigation/actions');
@@ -15,8 +15,7 @@ const days = [
 ];
 
 test('after a failure, Retry shows the figures, the quota and the line that counts visits', async () => {
-  const tokens = { sessionToken: 'session', refreshToken: 'refresh' };
-  await sessionKeeper.replace({ server: 'https://chat.example', me: ME, tokens });
+  await sessionKeeper.replace(SESSION);
   fakeHttp({});
   await renderSignedIn(<StatsScreen />);
   const retry = await screen.findByRole('button', { name: 'Retry' });

@@ -40,6 +40,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
@@ -53,10 +59,8 @@ jest.mock('expo-notifications', () => {
   const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
   return {
     AndroidImportance: { HIGH: 6 },
-    PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
     clearLastNotificationResponse: jest.fn(),
-    dismissAllNotificationsAsync: jest.fn(async () => {}),
     dismissNotificationAsync: jest.fn(async () => {}),
     getLastNotificationResponse: jest.fn(() => null),
     getPresentedNotificationsAsync: jest.fn(async () => []),

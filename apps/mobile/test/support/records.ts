@@ -113,3 +113,7 @@ export function aConversation(fields: Partial<Conversation> = {}): Conversation 
     ...fields,
   };
 }
+
+export const SERVER = 'https://chat.example';
+export const TOKENS = { sessionToken: 'session', refreshToken: 'refresh' };
+export const SESSION = { server: SERVER, me: ME, tokens: TOKENS };

@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { compressPicture } from '../../../attachments/compress-picture';
 import { deviceFiles } from '../../../attachments/device-files';
 import type { PickedFile } from '../../../attachments/picked-file';
+import type { UnsentFiles } from '../../../stores/unsent-files';
 
 const CAPACITY = LIMITS.attachmentsPerMessage;
 
@@ -17,7 +18,7 @@ export interface TrayFile extends PickedFile {
 }
 
 export type TrayProblem =
-  | { kind: 'fileTooLarge' | 'fileUnreadable'; name: string }
+  | { kind: 'fileTooLarge' | 'fileUnreadable' | 'fileLost'; name: string }
   | { kind: 'tooManyFiles' | 'pickFailed' | 'notSaved' };
 
 interface TrayState {
@@ -32,7 +33,18 @@ export class FileTray {
   /** One file at a time: it keeps their order, and only one photo is decoded in memory. */
   private work = Promise.resolve();
 
-  constructor(private readonly enqueue: (file: QueuedFile) => Promise<void>) {}
+  constructor(
+    private readonly enqueue: (file: QueuedFile) => Promise<void>,
+    unsent: UnsentFiles,
+  ) {
+    unsent.read().then((lost) => {
+      for (const name of lost) this.report({ kind: 'fileLost', name });
+    }, console.warn);
+    this.store.subscribe(({ files, problems }) => {
+      const lost = problems.flatMap((problem) => (problem.kind === 'fileLost' ? problem : []));
+      unsent.write([...lost, ...files].map(({ name }) => name)).catch(console.warn);
+    });
+  }
 
   private get files(): readonly TrayFile[] {
     return this.store.getState().files;

@@ -2,8 +2,10 @@ import { LIMITS } from '@live-chat/protocol';
 import type { TeamClient } from '@live-chat/sync';
 import { useStore } from 'zustand';
 import { useFileSize } from '../../../attachments/useFileSize';
+import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
+import { unsentFilesOf } from '../../../stores/unsent-files';
 import { FileTray, type TrayFile, type TrayProblem } from './file-tray';
 
 interface Reply {
@@ -20,10 +22,13 @@ interface Reply {
 /** A tray outlives its screen, as a draft does, and goes with the client at sign-out. */
 const trays = new WeakMap<TeamClient, Record<string, FileTray>>();
 
-function trayOf(client: TeamClient, conversationId: string): FileTray {
+function trayOf(client: TeamClient, userId: string, conversationId: string): FileTray {
   const held = trays.get(client) ?? {};
   trays.set(client, held);
-  return (held[conversationId] ??= new FileTray((file) => client.sendFile(conversationId, file)));
+  return (held[conversationId] ??= new FileTray(
+    (file) => client.sendFile(conversationId, file),
+    unsentFilesOf(userId, conversationId),
+  ));
 }
 
 /** The unsent text and files of one conversation. */
@@ -31,7 +36,7 @@ export function useReply(conversationId: string): Reply {
   const t = useStrings();
   const describe = useProblemWording();
   const client = useTeamClient();
-  const tray = trayOf(client, conversationId);
+  const tray = trayOf(client, useSignedInUser().id, conversationId);
   const text = useStore(client.drafts.store, (drafts) => drafts[conversationId] ?? '');
   const { files, problems } = useStore(tray.store);
 
