@@ -9,6 +9,7 @@ export const HANDOVER_REASONS = [
   'agent_failed',
   'agent_off',
   'quota_spent',
+  'visitor_limit',
 ] as const;
 export type HandoverReason = (typeof HANDOVER_REASONS)[number];
 
