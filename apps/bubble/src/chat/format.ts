@@ -1,16 +1,8 @@
-import type { ProductCard } from '@live-chat/protocol';
-
 const times = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
 const days = new Intl.DateTimeFormat(undefined, { dateStyle: 'long' });
 
 export const formatTime = (timestamp: string): string => times.format(new Date(timestamp));
 export const formatDay = (timestamp: string): string => days.format(new Date(timestamp));
-
-export function formatPrice({ price, currency }: ProductCard): string {
-  // Intl throws on anything but three letters, and a catalog may hold "€".
-  if (!currency || !/^[a-z]{3}$/i.test(currency)) return `${price} ${currency ?? ''}`;
-  return Number(price).toLocaleString(undefined, { style: 'currency', currency });
-}
 
 export function formatSize(bytes: number): string {
   const [amount, unit] =

@@ -1,6 +1,6 @@
 import type { Card, ProductCard } from '@live-chat/protocol';
+import { formatPrice } from '@live-chat/sync';
 import type { VNode } from 'preact';
-import { formatPrice } from '../format';
 import { fill, t } from '../strings';
 import { ExternalLink } from './ExternalLink';
 

@@ -1,10 +1,9 @@
-import { OWN_CONVERSATION } from '@live-chat/sync';
+import { isComposing, OWN_CONVERSATION } from '@live-chat/sync';
 import type { VNode } from 'preact';
 import { useRef, useState } from 'preact/hooks';
 import { useConnection } from '../hooks/useConnection';
 import type { Sending } from '../hooks/useSending';
 import { useStore } from '../hooks/useStore';
-import { isComposing } from '../is-composing';
 import { t } from '../strings';
 import { EmojiPicker } from './EmojiPicker';
 import { IconButton } from './IconButton';

@@ -1,11 +1,11 @@
 import type { BubbleConfig } from '@live-chat/protocol/bubble-theme';
+import { isComposing } from '@live-chat/sync';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
 import { useConnection } from '../hooks/useConnection';
 import { useDialog } from '../hooks/useDialog';
 import { useSending } from '../hooks/useSending';
 import { useStore } from '../hooks/useStore';
-import { isComposing } from '../is-composing';
 import { t } from '../strings';
 import { Composer } from './Composer';
 import { DetailsForm } from './DetailsForm';

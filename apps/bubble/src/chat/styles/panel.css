@@ -205,6 +205,7 @@ a {
   height: 44px;
   padding: 0 14px;
   border: var(--line);
+  border-color: var(--muted-text);
   border-radius: var(--radius-control);
   background: var(--panel-fill);
   font-weight: 400;
