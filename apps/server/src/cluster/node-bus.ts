@@ -43,8 +43,8 @@ export class NodeBus {
     this.flushing ??= setImmediate(() => this.flush());
   }
 
-  /** Hears other nodes only. */
-  subscribe<Payload>(topic: string, listener: (payload: Payload) => void): void {
+  /** Hears other nodes only. The listener states what its topic carries. */
+  subscribe(topic: string, listener: Parameters<EventEmitter['on']>[1]): void {
     this.topics.on(topic, listener);
   }
 

@@ -25,7 +25,7 @@ export function postgresCarrier(connection: pg.ClientConfig, log: Log): Carrier 
     await listener.connect();
     return Object.assign(listener, { release: () => undefined });
   };
-  const pool = { query: sender.query.bind(sender), connect } as pg.Pool;
+  const pool = Object.assign(new pg.Pool(), { query: sender.query.bind(sender), connect });
   // With a threshold, a small parcel would overtake a large one, which goes by way of a table.
   const { sockets: nodes } = new Server({
     adapter: createAdapter(pool, { payloadThreshold: 0, errorHandler }),

@@ -6,7 +6,7 @@ import type { NodeBus } from './node-bus';
 export function sharedEvents(bus: NodeBus | null): EventEmitter<ServerEvents> {
   const events: EventEmitter = new EventEmitter();
   const emitHere = events.emit.bind(events);
-  bus?.subscribe<[string, ...unknown[]]>('event', (event) => emitHere(...event));
+  bus?.subscribe('event', (event: [string, ...unknown[]]) => emitHere(...event));
   events.emit = (...event) => {
     bus?.publish('event', event);
     return emitHere(...event);

@@ -28,6 +28,8 @@ export function openS3FileStore({ bucketUrl, ...credentials }: S3Settings): File
       return bytes.length;
     },
     read: async (key) => Readable.from((await call('GET', key)).body ?? []),
-    remove: async (key) => void (await call('DELETE', key)),
+    async remove(key) {
+      await call('DELETE', key);
+    },
   };
 }

@@ -11,7 +11,7 @@ export function shareRooms(
 ): void {
   const topic = `broadcast ${name}`;
   const broadcastHere = adapter.broadcast.bind(adapter);
-  bus.subscribe<Broadcast>(topic, ([packet, rooms, except]) =>
+  bus.subscribe(topic, ([packet, rooms, except]: Broadcast) =>
     broadcastHere(packet, { rooms: new Set(rooms), except: new Set(except) }),
   );
   adapter.broadcast = (packet, options) => {
