@@ -33,6 +33,7 @@ test('acceptance 8: a member invited to site A sees nothing of site B', async ({
   page,
   server,
   owner,
+  site,
   newVisitor,
   newPage,
 }) => {
@@ -72,6 +73,10 @@ test('acceptance 8: a member invited to site A sees nothing of site B', async ({
   await toms.page.goto(new URL(`/app/inbox/${conversationId}`, url).href);
   await expect(toms.page.getByText('This conversation is gone')).toBeVisible();
   atB.leave();
+  await toms.page.goto(new URL(`/app/sites/${site.id}/agent`, url).href);
+  await expect(toms.page.getByText('You don’t have permission to do this.')).toBeVisible();
+  await toms.page.goto(new URL('/app/plan', url).href);
+  await expect(toms.page.getByText(/run on their owner’s plan/)).toBeVisible();
 
   await expect(button(page, `${TOM} Linen & Co`)).toBeVisible();
   await expect(page.getByText('Pending invites')).toBeHidden();

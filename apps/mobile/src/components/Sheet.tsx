@@ -66,6 +66,6 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     padding: space.sm,
     paddingLeft: space.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
 }));

@@ -14,12 +14,3 @@ const DATE_LOCALES: Record<Locale, DateLocale> = { en: enUS, fr, es, de, it, pt 
 export function useDateLocale(): DateLocale {
   return DATE_LOCALES[useLocale()];
 }
-
-/** `price` is a decimal such as "49.00". Catalogs do not always name a currency. */
-export function formatMoney(price: string, currency: string | null, locale: Locale): string {
-  const options: Intl.NumberFormatOptions =
-    currency !== null && /^[a-z]{3}$/i.test(currency)
-      ? { style: 'currency', currency }
-      : { minimumFractionDigits: 2 };
-  return new Intl.NumberFormat(locale, options).format(Number(price));
-}

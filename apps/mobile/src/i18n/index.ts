@@ -1,4 +1,4 @@
 export { describeError, describeErrorCode } from './describe-error';
-export { formatMoney, useDateLocale } from './formats';
+export { useDateLocale } from './formats';
 export type { Translate } from './translator';
 export { useLocale, useStrings } from './useStrings';

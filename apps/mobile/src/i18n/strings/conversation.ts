@@ -334,7 +334,7 @@ export const conversationStrings = defineStrings({
   },
   de: {
     reply: 'Antworten',
-    replyToTakeOver: 'Antworten, übernehmen',
+    replyToTakeOver: 'Selbst antworten',
     takeOver: 'Übernehmen',
     returnToAgent: 'Zurück an Agent',
     close: 'Unterhaltung schließen',

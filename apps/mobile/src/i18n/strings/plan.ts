@@ -4,6 +4,8 @@ export const planStrings = defineStrings({
   en: {
     title: 'Plan',
     yours: 'Your plan',
+    ownOnly:
+      'This plan is for sites that you own. Sites shared with you run on their owner’s plan.',
     seePlans: 'See plans',
     atLargest: 'The largest plan is full',
     upgrade: {
@@ -70,6 +72,8 @@ export const planStrings = defineStrings({
   fr: {
     title: 'Forfait',
     yours: 'Votre forfait',
+    ownOnly:
+      'Ce forfait vaut pour vos propres sites. Les sites partagés avec vous suivent le forfait de leur propriétaire.',
     seePlans: 'Voir les forfaits',
     atLargest: 'Le plus grand forfait est complet',
     upgrade: {
@@ -137,6 +141,8 @@ export const planStrings = defineStrings({
   es: {
     title: 'Plan',
     yours: 'Tu plan',
+    ownOnly:
+      'Este plan es para tus propios sitios. Los sitios compartidos contigo usan el plan de su propietario.',
     seePlans: 'Ver planes',
     atLargest: 'El plan más grande está completo',
     upgrade: {
@@ -204,6 +210,8 @@ export const planStrings = defineStrings({
   de: {
     title: 'Tarif',
     yours: 'Dein Tarif',
+    ownOnly:
+      'Dieser Tarif gilt für deine eigenen Websites. Mit dir geteilte Websites laufen im Tarif ihres Inhabers.',
     seePlans: 'Tarife ansehen',
     atLargest: 'Der größte Tarif ist ausgeschöpft',
     upgrade: {
@@ -271,6 +279,8 @@ export const planStrings = defineStrings({
   it: {
     title: 'Piano',
     yours: 'Il tuo piano',
+    ownOnly:
+      'Questo piano vale per i tuoi siti. I siti condivisi con te usano il piano del loro proprietario.',
     seePlans: 'Vedi i piani',
     atLargest: 'Il piano più grande è al completo',
     upgrade: {
@@ -338,6 +348,8 @@ export const planStrings = defineStrings({
   pt: {
     title: 'Plano',
     yours: 'O seu plano',
+    ownOnly:
+      'Este plano é para os seus próprios sites. Os sites partilhados consigo usam o plano do proprietário.',
     seePlans: 'Ver planos',
     atLargest: 'O maior plano está completo',
     upgrade: {

@@ -359,7 +359,7 @@ export const sitesStrings = defineStrings({
     delete: 'Website löschen',
     deleteTitle: '%{name} löschen?',
     deleteDetail:
-      'Ihre Gespräche, Dateien, Produkte und Statistiken werden gelöscht, und die Chatblase verschwindet. Das lässt sich nicht rückgängig machen.',
+      'Ihre Unterhaltungen, Dateien, Produkte und Statistiken werden gelöscht, und die Chatblase verschwindet. Das lässt sich nicht rückgängig machen.',
     deleteForGood: 'Endgültig löschen',
     stepByStep: 'Schritt für Schritt',
     downloadModule: 'Modul herunterladen',

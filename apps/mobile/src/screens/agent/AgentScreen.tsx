@@ -10,7 +10,7 @@ import { SourcesSection } from './SourcesSection';
 export function AgentScreen({ siteId }: { siteId: string }): ReactElement {
   const t = useStrings();
   return (
-    <WithSite siteId={siteId}>
+    <WithSite ownerOnly siteId={siteId}>
       {(site) => (
         <Page title={t('agent.title')} onBack={() => openInstall(siteId)}>
           <AgentSwitch site={site} />

@@ -1,6 +1,6 @@
 import { INBOX_FILTERS, type InboxFilter } from '@live-chat/protocol';
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
 import { useFilterCounts } from '../../hooks/useFilterCounts';
@@ -9,9 +9,13 @@ import { useStrings } from '../../i18n';
 import { makeStyles } from '../../theme';
 import { SitePicker } from './SitePicker';
 
+/** Below this width, at the usual text size, the tabs need the site picker's room. */
+const ROOM_FOR_WORDS = 380;
+
 export function FilterBar(): ReactElement {
   const t = useStrings();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const { inbox } = useTeamClient();
   const view = useStore(inbox.store, (state) => state.view);
   const { unread, needsHuman } = useFilterCounts(view.siteId);
@@ -19,12 +23,7 @@ export function FilterBar(): ReactElement {
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
+      <View role="tablist" style={styles.tabs}>
         {INBOX_FILTERS.map((filter) => (
           <FilterTab
             key={filter}
@@ -34,9 +33,10 @@ export function FilterBar(): ReactElement {
             onPress={() => inbox.show({ ...view, filter })}
           />
         ))}
-      </ScrollView>
+      </View>
       <SitePicker
         siteId={view.siteId}
+        isCramped={width / fontScale < ROOM_FOR_WORDS}
         onPick={(siteId) => inbox.show({ filter: view.filter, ...(siteId && { siteId }) })}
       />
     </View>
@@ -75,8 +75,14 @@ function FilterTab({ label, count, isSelected, onPress }: TabProps): ReactElemen
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
-  bar: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
-  tabs: { paddingLeft: space.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  // Wrapped and not scrolled, so that the count of waiting visitors is never out of sight.
+  tabs: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', paddingLeft: space.xs },
   tab: { minWidth: size.touch, paddingHorizontal: space.sm, outlineOffset: -2 },
   face: {
     minHeight: size.touch,

@@ -30,7 +30,7 @@ export function PreviewLine({ preview, isUnread }: Props): ReactElement {
         {text}
       </Text>
       {preview.aside && (
-        <Text variant="small" tone="accent" numberOfLines={1} style={styles.aside}>
+        <Text variant="small" tone="accent">
           {preview.aside}
         </Text>
       )}
@@ -41,5 +41,4 @@ export function PreviewLine({ preview, isUnread }: Props): ReactElement {
 const styles = StyleSheet.create({
   // Right-to-left text would otherwise move to the far side of the row.
   words: { flex: 1, textAlign: 'left' },
-  aside: { maxWidth: '40%' },
 });

@@ -16,9 +16,11 @@ interface Props {
   onPick: (siteId?: string) => void;
   /** The share of its row that a long name may take. */
   maxWidth?: `${number}%`;
+  /** Draws an icon in place of the word, until a site is chosen. */
+  isCramped?: boolean;
 }
 
-export function SitePicker({ siteId, onPick, maxWidth = '30%' }: Props): ReactElement {
+export function SitePicker({ siteId, onPick, maxWidth = '30%', isCramped }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -36,16 +38,26 @@ export function SitePicker({ siteId, onPick, maxWidth = '30%' }: Props): ReactEl
         onPress={() => setOpen(true)}
         style={({ pressed }) => [styles.opener, { maxWidth }, pressed && styles.pressed]}
       >
-        <Text
-          variant="small"
-          weight="medium"
-          tone={name ? 'accent' : 'faint'}
-          numberOfLines={1}
-          style={styles.openerText}
-        >
-          {name ?? t('inbox.site.label')}
-        </Text>
-        <Icon name="chevron-down" size={16} color={name ? colors.accentText : colors.faintText} />
+        {isCramped && !name ? (
+          <Icon name="globe" size={20} color={colors.faintText} />
+        ) : (
+          <>
+            <Text
+              variant="small"
+              weight="medium"
+              tone={name ? 'accent' : 'faint'}
+              numberOfLines={1}
+              style={styles.openerText}
+            >
+              {name ?? t('inbox.site.label')}
+            </Text>
+            <Icon
+              name="chevron-down"
+              size={16}
+              color={name ? colors.accentText : colors.faintText}
+            />
+          </>
+        )}
       </Pressable>
       <Sheet visible={isOpen} title={t('inbox.site.label')} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label={t('inbox.site.label')}>
@@ -80,7 +92,7 @@ function SiteChoice({ siteId, name, isChosen, onPress }: ChoiceProps): ReactElem
   return (
     <ChoiceRow label={name} isChosen={isChosen} onPress={onPress}>
       {unread > 0 && (
-        <Text variant="small" tone="accent">
+        <Text variant="caption" tone="accent">
           {t('inbox.site.unread', { count: unread })}
         </Text>
       )}

@@ -35,12 +35,15 @@ const useStyles = makeStyles(({ colors, size }) => ({
     borderRadius: size.touch / 2,
     alignItems: 'center',
     justifyContent: 'center',
+    // Keeps its edge on a selected row, whose grey is nearly the same.
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   presence: {
     position: 'absolute',
-    right: -1,
-    bottom: -1,
+    right: -2,
+    bottom: -2,
     width: 14,
     height: 14,
     borderRadius: 7,

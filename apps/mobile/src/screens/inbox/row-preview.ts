@@ -13,7 +13,7 @@ export interface RowPreview {
   prefixTone?: Tone;
   text: string;
   tone?: Tone;
-  /** The draft, when something more pressing has the line. */
+  /** Says that there is a draft, when something more pressing has the line. */
   aside?: string;
 }
 
@@ -39,12 +39,11 @@ export function messageLine(
 export function rowPreview(activity: RowActivity, userId: string, t: Translate): RowPreview {
   const { conversation, typist, unsent } = activity;
   const draft = oneLine(activity.draft ?? '');
-  const prefix = t('inbox.row.draft');
-  const aside = draft ? `${prefix} ${draft}` : undefined;
+  const aside = draft ? t('inbox.row.hasDraft') : undefined;
   if (unsent) return { ...unsentPreview(unsent, t), aside };
   if (typist) return { text: typingLine(typist, t), tone: 'agent', aside };
   if (draft && conversation.unreadForTeam === 0)
-    return { prefix, prefixTone: 'accent', text: draft };
+    return { prefix: t('inbox.row.draft'), prefixTone: 'accent', text: draft };
   return { ...lastMessagePreview(conversation, userId, t), aside };
 }
 

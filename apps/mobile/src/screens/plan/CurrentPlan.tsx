@@ -30,6 +30,11 @@ export function CurrentPlan(): ReactElement {
       detail={terms.join(' · ') || undefined}
     >
       {isBilledByShopify(account, new Date()) && <Text tone="accent">{t('plan.shopify')}</Text>}
+      {team && team.joined.length > 0 && (
+        <Text variant="small" tone="secondary">
+          {t('plan.ownOnly')}
+        </Text>
+      )}
       <Usage limit="sites" used={sites.length} />
       {team && <Usage limit="seats" used={team.members.length} />}
       {isPaid && <Usage limit="agentRepliesPerMonth" used={account.agentRepliesUsed} />}

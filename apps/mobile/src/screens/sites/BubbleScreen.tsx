@@ -16,7 +16,11 @@ import { useBubbleDraft } from './bubble/useBubbleDraft';
 import { WithSite } from './WithSite';
 
 export function BubbleScreen({ siteId }: { siteId: string }): ReactElement {
-  return <WithSite siteId={siteId}>{(site) => <BubbleForm site={site} />}</WithSite>;
+  return (
+    <WithSite ownerOnly siteId={siteId}>
+      {(site) => <BubbleForm site={site} />}
+    </WithSite>
+  );
 }
 
 function BubbleForm({ site }: { site: Site }): ReactElement {

@@ -11,23 +11,27 @@ import { openSites } from '../../navigation/actions';
 
 interface Props {
   siteId: string;
+  /** No button leads a member to such a screen, but its address does. */
+  ownerOnly?: boolean;
   children: (site: Site) => ReactElement;
 }
 
 /** Draws a screen about one site or, until the site is at hand, says why not. */
-export function WithSite({ siteId, children }: Props): ReactElement {
+export function WithSite({ siteId, ownerOnly, children }: Props): ReactElement {
   const t = useStrings();
   const client = useTeamClient();
   const { items, status } = useSites();
   const site = items.find(({ id }) => id === siteId);
-  if (site) return children(site);
+  if (site && (!ownerOnly || site.role === 'owner')) return children(site);
   return (
     <Page title={t('shell.sites')} onBack={openSites}>
       {status === 'loading' && <Spinner />}
       {status === 'failed' && (
         <InlineError error={t('sites.loadFailed')} onRetry={() => void client.refresh()} />
       )}
-      {status === 'ready' && <EmptyState title={t('errors.not_found')} />}
+      {status === 'ready' && (
+        <EmptyState title={t(site ? 'errors.forbidden' : 'errors.not_found')} />
+      )}
     </Page>
   );
 }

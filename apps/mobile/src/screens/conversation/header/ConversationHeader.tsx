@@ -47,19 +47,29 @@ export function ConversationHeader({ conversationId, onBack }: Props): ReactElem
             ]}
           >
             <View style={styles.line}>
-              <Text role="heading" weight="bold" numberOfLines={1} style={styles.name}>
+              <Text
+                role="heading"
+                weight="bold"
+                numberOfLines={1}
+                style={[styles.name, about.email !== null && styles.nameBeforeEmail]}
+              >
                 {about.name}
               </Text>
               {about.isPresent && (
                 <View role="img" aria-label={t('conversation.visitor.online')} style={styles.dot} />
               )}
-              <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.email}>
+              <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.rest}>
                 {about.email}
               </Text>
             </View>
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
-              {siteName === undefined ? about.page : `${siteName} · ${about.page}`}
-            </Text>
+            <View style={styles.place}>
+              <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.site}>
+                {siteName}
+              </Text>
+              <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.rest}>
+                {siteName === undefined ? about.page : `\u00A0· ${about.page}`}
+              </Text>
+            </View>
           </Pressable>
           <IconButton
             icon="more"
@@ -88,5 +98,9 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     alignSelf: 'center',
     backgroundColor: colors.presence,
   },
-  email: { flex: 1 },
+  place: { flexDirection: 'row' },
+  // A long name leaves room for the email, and a long site name for the page.
+  nameBeforeEmail: { maxWidth: '60%' },
+  site: { maxWidth: '50%' },
+  rest: { flex: 1 },
 }));

@@ -70,7 +70,7 @@ export function StateStrip({ conversationId }: { conversationId: string }): Reac
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   strip: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
@@ -78,8 +78,8 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.panel,
   },
-  row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, paddingVertical: space.xs },
   action: { maxWidth: '55%' },
   refusal: { paddingBottom: space.xs },
 }));
