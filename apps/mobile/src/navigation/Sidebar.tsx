@@ -1,4 +1,3 @@
-import { useDrawerStatus } from '@react-navigation/drawer';
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,13 +10,12 @@ import { SignOutSheet } from '../screens/sign-in/SignOutSheet';
 import { makeStyles, useTheme } from '../theme';
 import { openAccountPage } from './actions';
 
-export function Sidebar({ isDocked }: { isDocked: boolean }): ReactElement {
+export function Sidebar({ isShown }: { isShown: boolean }): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { email } = useSignedInUser();
   const plan = usePlan();
-  const isShown = useDrawerStatus() === 'open' || isDocked;
   const [isSigningOut, setSigningOut] = useState(false);
   const item = (icon: IconName, label: string, onPress: () => void): ReactElement => (
     <SidebarItem icon={icon} label={label} onPress={onPress} disabled={!isShown} />

@@ -1,4 +1,4 @@
-import { DrawerActions, StackActions, type NavigationAction } from '@react-navigation/native';
+import { StackActions, type NavigationAction } from '@react-navigation/native';
 import { navigationRef, type AccountPage, type TabRoutes } from './routes';
 
 /** A notification can be tapped before the navigator is ready. */
@@ -10,7 +10,7 @@ export function runWaitingNavigation(): void {
 }
 
 function dispatchAll(...actions: NavigationAction[]): void {
-  waiting = [DrawerActions.closeDrawer(), ...actions];
+  waiting = actions;
   runWaitingNavigation();
 }
 

@@ -16,6 +16,4 @@ export type StackRoutes = {
   Invite: { token: string };
 } & Record<AccountPage, undefined>;
 
-export type DrawerRoutes = { Main: NavigatorScreenParams<StackRoutes> | undefined };
-
-export const navigationRef = createNavigationContainerRef<DrawerRoutes>();
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
