@@ -115,7 +115,12 @@ test('the line being read stays put as history and a new message arrive', async 
   const photo = new File([Buffer.from(PIXEL, 'base64')], 'photo.png', { type: 'image/png' });
   for (let line = 1; line < 140; line += 20) {
     const { key } = await server.upload(visitor.token, photo);
-    await visitor.send('', [{ key, width: 400, height: 300 }]);
+    const { conversationId } = await visitor.send('', [{ key, width: 400, height: 300 }]);
+    // The agent cannot see a photo, and hands over.
+    await expect.poll(() => visitor.received.at(-1)?.stateChange?.to).toBe('needs_human');
+    await server.call('POST', `/conversations/${conversationId}/return-to-agent`, {
+      token: owner.sessionToken,
+    });
     await sendLines(visitor, line, line + 19);
     await expect.poll(() => visitor.received.at(-1)?.sender).toBe('agent');
   }
