@@ -13,3 +13,4 @@ export * from './team/team-client';
 export type { Thread, ThreadState } from './thread';
 export type { TypingState, Typist } from './typing';
 export * from './visitor/visitor-client';
+export { Alarm } from './timing';

@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { iconPaths, type IconName } from './icon-paths';
+import { Path, Svg } from './svg';
 
 export type { IconName };
 
 /** On the web, long text beside an icon would otherwise squeeze it. */
-const styles = StyleSheet.create({ rigid: { flexShrink: 0 } });
+const RIGID = { flexShrink: 0 };
 
 interface IconProps {
   name: IconName;
@@ -17,7 +16,7 @@ interface IconProps {
 /** Decoration only: the control or text beside an icon carries its meaning for screen readers. */
 export const Icon = memo(function Icon({ name, color, size = 22 }: IconProps): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" style={styles.rigid} aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={RIGID} aria-hidden>
       <Path
         d={iconPaths[name].join('')}
         fill="none"

@@ -28,10 +28,10 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const [variants, tones, weights] = [useVariants(), useTones(), useWeights()];
+  const styles = useStyles();
   return (
     <NativeText
-      style={[variants[variant], tones[tone], weight && weights[weight], style]}
+      style={[styles[variant], styles[tone], weight && styles[weight], style]}
       {...props}
     />
   );
@@ -39,13 +39,11 @@ export function Text({
 
 // In style sheets, which the website turns into classes: inline styles cost time on every render.
 // Without `minWidth`, a browser lets one long word push its neighbours off the screen.
-const useVariants = makeStyles(({ typeScale }) =>
-  styleEach(typeScale, (type) => ({ ...type, minWidth: 0 })),
-);
-const useTones = makeStyles(({ colors }) =>
-  styleEach(TONE_COLORS, (name) => ({ color: colors[name] })),
-);
-const useWeights = makeStyles(({ fonts }) => styleEach(fonts, (fontFamily) => ({ fontFamily })));
+const useStyles = makeStyles(({ typeScale, colors, fonts }) => ({
+  ...styleEach(typeScale, (type) => ({ ...type, minWidth: 0 })),
+  ...styleEach(TONE_COLORS, (name) => ({ color: colors[name] })),
+  ...styleEach(fonts, (fontFamily) => ({ fontFamily })),
+}));
 
 function styleEach<Key extends string, Value>(
   values: Record<Key, Value>,

@@ -54,5 +54,8 @@ function createTranslator(locale: Locale): Translate {
   // In one pass, so that a visitor's name or message is never read as a gap or a pattern.
   i18n.interpolate = (_, sentence, values) =>
     sentence.replace(/%\{(\w+)\}/g, (gap, name: string) => String(values[name] ?? gap));
-  return (key, values) => i18n.t(key, values);
+  const translate: Translate = (key, values) => i18n.t(key, values);
+  // Every row asks for the same few words.
+  const sentences: Record<string, string> = {};
+  return (key, values) => (values ? translate(key, values) : (sentences[key] ??= translate(key)));
 }

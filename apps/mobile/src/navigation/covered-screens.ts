@@ -11,10 +11,8 @@ export const DETACH_COVERED_SCREENS = Platform.OS !== 'web';
 // Tabs follow this switch. Their `detachInactiveScreens` would also drop the screen's layout.
 if (!DETACH_COVERED_SCREENS) enableScreens(false);
 
-// Hiding restyles every element of the screen, so it waits until the one above has been drawn.
-const hidden = Platform.select({
-  web: { visibility: 'hidden', transitionProperty: 'visibility', transitionDelay: '200ms' },
-});
+// The browser stops styling and painting the screen, and keeps its layout and scroll position.
+const hidden = Platform.select<object>({ web: { contentVisibility: 'hidden' } });
 
 /** Takes a covered screen that stays attached out of the keyboard's tab order. */
 export function hideIfCovered(

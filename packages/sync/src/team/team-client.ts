@@ -40,6 +40,7 @@ export class TeamClient extends ChatClient<TeamEvents> {
   private readonly recount = new Alarm(() => {
     if (this.link.isOnline) void this.counts.refresh();
   });
+  private readonly openingCatchUp = new Alarm(() => this.catchUpOpen());
   private readonly prefetch = new Alarm(() => this.prefetchTopThreads());
 
   constructor(host: TeamHost) {
@@ -67,8 +68,10 @@ export class TeamClient extends ChatClient<TeamEvents> {
   /** Keeps a conversation and its thread current until the returned function is called. */
   open(conversationId: string): () => void {
     const unpin = this.threads.pin(conversationId);
-    void this.threads.get(conversationId).catchUp();
-    void this.refreshingOpen.run();
+    const isCached = this.threads.get(conversationId).store.getState().status === 'ready';
+    // What is cached is drawn before any time goes into requests.
+    if (isCached) this.openingCatchUp.ensure(0);
+    else this.catchUpOpen();
     return unpin;
   }
 
@@ -106,6 +109,10 @@ export class TeamClient extends ChatClient<TeamEvents> {
 
   protected catchUp(): void {
     void this.refresh();
+    this.catchUpOpen();
+  }
+
+  private catchUpOpen(): void {
     void this.refreshingOpen.run();
     for (const id of this.threads.pinnedIds()) void this.threads.get(id).catchUp();
   }

@@ -31,14 +31,7 @@ export function HistoryEdge({ older, onRetry }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-  edge: {
-    height: size.control,
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-  },
+const useStyles = makeStyles(({ size }) => ({
+  edge: { height: size.control, justifyContent: 'center' },
   centred: { textAlign: 'center' },
 }));

@@ -1,29 +1,27 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { Platform, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
+import { makeStyles } from '../../../theme';
 import { buildRows } from './build-rows';
 import { HistoryEdge } from './HistoryEdge';
 import { JumpButton } from './JumpButton';
 import { lowestOnScreen } from './lowest-on-screen';
-import { restoreReadingOrder } from './reading-order';
 import { firstUnreadIndex, type Row } from './rows';
 import { RowView } from './RowView';
 import { ThreadTail } from './ThreadTail';
 import { useFollowLatest } from './useFollowLatest';
 import type { History } from './useHistory';
+import { useReadingOrder } from './useReadingOrder';
 import { useReadingPlace } from './useReadingPlace';
 import { useRowSource, useSteadyRows } from './useRows';
 
 const LOAD_OLDER_WITHIN_SCREENS = 2;
 /** Half the web's default: every row drawn is measured again for each new message. */
 const DRAW_DISTANCE = 250;
+/** Rows kept for reuse are measured again too. */
+const SPARE_ROWS = 6;
 /** A screenful in one pass, where the default takes five. */
 const FIRST_BATCH = { initialDrawBatchSize: 12 };
 /** So few rows are all drawn in one pass. FlashList guesses 200 points for each. */
@@ -46,6 +44,7 @@ export const MessageList = memo(function MessageList({
   unreadAfter,
 }: Props) {
   const t = useStrings();
+  const styles = useStyles();
   const { outbox } = useTeamClient();
   const { messages, older, loadOlder, noteScroll } = history;
   const [showsOriginals, setShowsOriginals] = useState(false);
@@ -65,11 +64,15 @@ export const MessageList = memo(function MessageList({
     isFollowing,
   );
 
+  const restoreReadingOrder = useReadingOrder(list);
+
   // FlashList first draws only from the opening row down, and the rows above it at its next render.
-  // A short thread never scrolls, so this state has to bring that render about.
+  // A short thread never scrolls, so this state has to bring that render about. Another array of
+  // the same rows has them drawn in that very render, and not the one after.
+  const firstRows = useMemo(() => [...rows], [rows]);
   const [laidOutAt, setLaidOutAt] = useState<'end' | 'elsewhere'>();
   const onLayoutCommitted = (): void => {
-    if (list.current) restoreReadingOrder(list.current);
+    restoreReadingOrder();
     trackLayout();
     setLaidOutAt(isFollowing.current ? 'end' : 'elsewhere');
   };
@@ -108,7 +111,7 @@ export const MessageList = memo(function MessageList({
         aria-label={t('conversation.messages')}
         aria-live={leftAtSeq === null ? 'polite' : 'off'}
         tabIndex={0}
-        data={rows}
+        data={laidOutAt ? rows : firstRows}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
@@ -121,10 +124,11 @@ export const MessageList = memo(function MessageList({
             onQueueDrawn={keepUp}
           />
         }
-        contentContainerStyle={styles.fromBottom}
+        contentContainerStyle={styles.column}
         // FlashList returns to this index for a while, which would undo following an early burst.
         initialScrollIndex={laidOutAt === 'end' ? undefined : (openingIndex ?? rows.length - 1)}
         drawDistance={rows.length > SHORT_LIST.rows ? DRAW_DISTANCE : SHORT_LIST.drawDistance}
+        maxItemsInRecyclePool={SPARE_ROWS}
         overrideProps={FIRST_BATCH}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS}
@@ -144,4 +148,13 @@ export const MessageList = memo(function MessageList({
   );
 });
 
-const styles = StyleSheet.create({ fromBottom: { flexGrow: 1, justifyContent: 'flex-end' } });
+const useStyles = makeStyles(({ size, space }) => ({
+  column: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+}));

@@ -1,6 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { makeStyles } from '../../../theme';
 import { AgentMessage } from '../messages/AgentMessage';
 import { Caption } from '../messages/Caption';
 import { ChangeLine, DayLine, UnreadLine } from '../messages/Lines';
@@ -12,15 +10,10 @@ interface Props {
   onToggleOriginals: () => void;
 }
 
-export const RowView = memo(function RowView(props: Props) {
-  return (
-    <View testID="thread-row" style={useColumnStyles().column}>
-      {contentOf(props)}
-    </View>
-  );
-});
-
-function contentOf({ row, onToggleOriginals }: Props): ReactElement | null {
+export const RowView = memo(function RowView({
+  row,
+  onToggleOriginals,
+}: Props): ReactElement | null {
   switch (row.kind) {
     case 'day':
       return <DayLine day={row.day} />;
@@ -37,13 +30,4 @@ function contentOf({ row, onToggleOriginals }: Props): ReactElement | null {
       return <Author row={row} onToggleOriginals={onToggleOriginals} />;
     }
   }
-}
-
-export const useColumnStyles = makeStyles(({ size, space }) => ({
-  column: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-  },
-}));
+});

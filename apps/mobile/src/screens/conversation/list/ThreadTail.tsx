@@ -1,13 +1,12 @@
 import type { OutboxState } from '@live-chat/sync';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useTeamClient } from '../../../hooks/useTeamClient';
 import { Typists } from '../messages/Typists';
 import { buildTail } from './build-rows';
 import type { RowSource } from './rows';
-import { RowView, useColumnStyles } from './RowView';
+import { RowView } from './RowView';
 import { useSteadyRows } from './useRows';
 
 interface Props {
@@ -27,7 +26,6 @@ export function ThreadTail({
   onToggleOriginals,
   onQueueDrawn,
 }: Props): ReactElement {
-  const { column } = useColumnStyles();
   const queued = useStore(
     useTeamClient().outbox.store,
     useShallow(({ entries }: OutboxState) =>
@@ -42,9 +40,7 @@ export function ThreadTail({
       {rows.map((row) => (
         <RowView key={row.key} row={row} onToggleOriginals={onToggleOriginals} />
       ))}
-      <View style={column}>
-        <Typists conversationId={conversationId} />
-      </View>
+      <Typists conversationId={conversationId} />
     </>
   );
 }

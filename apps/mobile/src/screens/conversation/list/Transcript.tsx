@@ -36,7 +36,8 @@ export const Transcript = memo(function Transcript({ conversationId, thread }: P
     (messages[0]?.seq ?? 0) > unreadAfter + 1 &&
     messages.length < MOST_TO_OPEN_WITH;
   const [hasOpened, setOpened] = useState(false);
-  const isSeekingUnread = !hasOpened && isUnreadAbove && ['available', 'loading'].includes(older);
+  const isSeekingUnread =
+    !hasOpened && isUnreadAbove && ['cached', 'available', 'loading'].includes(older);
   // A cached thread may end before its unread messages: it opens anew when they arrive.
   const reachesUnread = (messages.at(-1)?.seq ?? 0) > (unreadAfter ?? 0);
   if (!hasOpened && isReady && reachesUnread && !isSeekingUnread) setOpened(true);

@@ -14,8 +14,8 @@ const AROUND_LIST = 190;
 export interface History {
   isReady: boolean;
   messages: readonly Message[];
-  /** What there is above the first message. */
-  older: 'none' | 'available' | 'loading' | 'failed' | 'offline';
+  /** What there is above the first message. `cached` ones join the list in a moment. */
+  older: 'none' | 'cached' | 'available' | 'loading' | 'failed' | 'offline';
   loadOlder: () => void;
   noteScroll: () => void;
 }
@@ -29,10 +29,10 @@ export function useHistory(thread: Thread, unreadAfter: number | null): History 
   const { messages, hasOlder, status } = useThreadState(thread);
   const isOffline = useIsOffline();
   const [heldBelow, setHeldBelow] = useState(() => startOfScreenful(messages, unreadAfter));
-  const [hasFailed, setFailed] = useState(false);
+  const [request, setRequest] = useState<'none' | 'made' | 'failed'>('none');
   const lastScrollAt = useRef(-Infinity);
 
-  useEffect(() => setFailed(false), [isOffline]);
+  useEffect(() => setRequest((last) => (last === 'failed' ? 'made' : last)), [isOffline]);
 
   const noteScroll = useCallback(() => {
     lastScrollAt.current = performance.now();
@@ -50,11 +50,11 @@ export function useHistory(thread: Thread, unreadAfter: number | null): History 
   }, [noteScroll, showAtRest]);
 
   const loadOlder = useCallback(() => {
-    setFailed(false);
+    setRequest('made');
     setHeldBelow((held) => held ?? thread.store.getState().messages[0]?.seq ?? null);
     void thread
       .loadOlder()
-      .catch(() => setFailed(true))
+      .catch(() => setRequest('failed'))
       .then(showAtRest);
   }, [thread, showAtRest]);
 
@@ -64,10 +64,10 @@ export function useHistory(thread: Thread, unreadAfter: number | null): History 
   );
 
   const whatIsAbove = (): History['older'] => {
-    if (heldBelow !== null) return 'loading';
+    if (heldBelow !== null) return request === 'none' ? 'cached' : 'loading';
     if (!hasOlder) return 'none';
     if (isOffline) return 'offline';
-    return hasFailed ? 'failed' : 'available';
+    return request === 'failed' ? 'failed' : 'available';
   };
   const [older, isReady] = [whatIsAbove(), status === 'ready'];
   return useMemo(

@@ -20,7 +20,7 @@ export function AgentMessage({ row, onToggleOriginals }: MessageProps): ReactEle
   const author = t('conversation.author.agent');
   const plain = text !== '' && <PlainText text={text} />;
   return (
-    <View role="article" aria-label={author} style={styles.message}>
+    <View role="article" testID="thread-row" aria-label={author} style={styles.message}>
       <Text variant="label" tone="agent">
         {author}
         {stored && ` · ${clockTime(stored.createdAt)}`}

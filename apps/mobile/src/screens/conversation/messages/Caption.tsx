@@ -33,7 +33,7 @@ export function Caption({ row, onToggleOriginals }: Props): ReactElement {
   ].filter((fact) => typeof fact === 'string');
 
   return (
-    <View style={[styles.caption, delivery !== null && styles.right]}>
+    <View testID="thread-row" style={[styles.caption, delivery !== null && styles.right]}>
       <Text variant="caption" tone="secondary" style={styles.facts}>
         {facts.flatMap((fact, index) =>
           index === 0 ? fact : [' · ', <Span key={index}>{fact}</Span>],

@@ -41,7 +41,7 @@ function Line({ words, isAccented }: { words: string; isAccented?: boolean }): R
   const styles = useStyles();
   const rule = <View style={[styles.rule, isAccented && styles.accented]} />;
   return (
-    <View style={styles.line}>
+    <View testID="thread-row" style={styles.line}>
       {rule}
       <Text variant="caption" tone={isAccented ? 'accent' : 'faint'} style={styles.words}>
         {words}

@@ -7,7 +7,7 @@ import { makeStyles } from '../../../theme';
 import { captionOf } from '../list/rows';
 import { Caption, type MessageProps } from './Caption';
 import { FailureCaption } from './FailureCaption';
-import { Pill } from './Pill';
+import { usePillStyle } from './usePillStyle';
 import { PlainText } from './PlainText';
 
 const LOOKS = { queued: 'queued', failed: 'failed', sent: 'outgoing', seen: 'outgoing' } as const;
@@ -18,9 +18,11 @@ export function PersonMessage({ row, onToggleOriginals }: MessageProps): ReactEl
   const styles = useStyles();
   const { author, stored, queued, text, delivery } = row;
   const look = delivery === null ? 'incoming' : LOOKS[delivery];
+  const pill = usePillStyle(look);
   return (
     <View
       role="article"
+      testID="thread-row"
       aria-label={
         author === 'teammate' ? (stored?.memberName ?? '') : t(`conversation.author.${author}`)
       }
@@ -35,9 +37,7 @@ export function PersonMessage({ row, onToggleOriginals }: MessageProps): ReactEl
       ))}
       {queued?.file && <QueuedFileView key={queued.clientId} entry={queued} />}
       {text !== '' && (
-        <Pill look={look}>
-          <PlainText text={text} isInverted={look === 'outgoing' || look === 'queued'} />
-        </Pill>
+        <PlainText text={text} isInverted={look === 'outgoing' || look === 'queued'} style={pill} />
       )}
       {queued?.failure ? (
         <FailureCaption clientId={queued.clientId} failure={queued.failure} />

@@ -1,6 +1,6 @@
 import { splitLinks } from '@live-chat/sync';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { Text } from '../../../components/Text';
 import { WebLink } from '../WebLink';
 
@@ -10,16 +10,17 @@ const STARTS_RIGHT_TO_LEFT = /^[^a-z\u00c0-\u058f]*?[\u05d0-\u08ff]/i;
 interface Props {
   text: string;
   isInverted?: boolean;
+  style?: TextStyle;
 }
 
 /** Text exactly as it was written, with its web addresses as links. */
-export const PlainText = memo(function PlainText({ text, isInverted }: Props) {
+export const PlainText = memo(function PlainText({ text, isInverted, style }: Props) {
   return (
     <Text
       selectable
       tone={isInverted ? 'own' : 'primary'}
       weight={isInverted ? 'regular' : 'light'}
-      style={STARTS_RIGHT_TO_LEFT.test(text) && styles.rightToLeft}
+      style={[style, STARTS_RIGHT_TO_LEFT.test(text) && styles.rightToLeft]}
     >
       {splitLinks(text).map((run, index) =>
         run.url === undefined ? (

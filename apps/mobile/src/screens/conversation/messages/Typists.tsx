@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
 import { makeStyles } from '../../../theme';
-import { Pill } from './Pill';
+import { usePillStyle } from './usePillStyle';
 
 export function Typists({ conversationId }: { conversationId: string }): ReactElement {
   const styles = useStyles();
@@ -23,13 +23,12 @@ export function Typists({ conversationId }: { conversationId: string }): ReactEl
 function Typing({ sender, memberName }: Typist): ReactElement {
   const t = useStrings();
   const styles = useStyles();
+  const pill = usePillStyle('incoming');
   if (sender === 'visitor') {
     return (
-      <Pill look="incoming">
-        <Text variant="small" weight="light" tone="secondary" style={styles.fullLine}>
-          {t('conversation.typing.visitor')}
-        </Text>
-      </Pill>
+      <Text variant="small" weight="light" tone="secondary" style={[pill, styles.fullLine]}>
+        {t('conversation.typing.visitor')}
+      </Text>
     );
   }
   return (
