@@ -1,6 +1,7 @@
 import type { Card, ProductCard } from '@live-chat/protocol';
 import { formatPrice } from '@live-chat/sync';
 import type { VNode } from 'preact';
+import { useState } from 'preact/hooks';
 import { fill, t } from '../strings';
 import { ExternalLink } from './ExternalLink';
 
@@ -10,9 +11,12 @@ function stockOf({ inStock, stock }: ProductCard): string {
 }
 
 function Product({ card }: { card: ProductCard }): VNode {
+  const [isPhotoBroken, setPhotoBroken] = useState(false);
   return (
     <div class="product">
-      {card.imageUrl && <img src={card.imageUrl} alt="" loading="lazy" />}
+      {card.imageUrl && !isPhotoBroken && (
+        <img src={card.imageUrl} alt="" loading="lazy" onError={() => setPhotoBroken(true)} />
+      )}
       <div dir="auto">
         <strong>{card.title}</strong>
         <span>{formatPrice(card)}</span>
