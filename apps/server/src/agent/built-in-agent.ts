@@ -8,6 +8,7 @@ import { understand, type Understanding } from './language/understand';
 import { sentencesOf, stemOf, stemsOf } from './language/words';
 import { burstText, isSmallTalk, lookUp } from './look-up';
 import type { Passage } from './retrieval/passage-index';
+import { hyphenatedIn } from './retrieval/product-terms';
 import type { Found, Retrieval } from './retrieval/retrieval';
 import { AGENT_STRINGS } from './strings';
 
@@ -91,14 +92,19 @@ function introduce(
 }
 
 /**
- * The description's own sentence, since a word in it may as well be "not waterproof". Undefined
- * if no one sentence that can be quoted has all the terms.
+ * The description's own sentences, since a word in one may as well be "not waterproof". Undefined
+ * if a term is in none that can be quoted.
  */
-function evidence({ description }: Product, terms: string[]): string | undefined {
-  if (terms.length === 0) return '';
-  const sentence = sentencesOf(description).find((words) => {
-    const stems = stemsOf(words);
-    return terms.every((term) => stems.includes(term)) && !namesMoney(words);
-  });
-  return sentence && `“${sentence}”`;
+function evidence({ title, keywords, description }: Product, found: string[]): string | undefined {
+  const labels = stemsOf(`${title} ${keywords}`);
+  const terms = found.flatMap((term) => term.split(' ')).filter((term) => !labels.includes(term));
+  const quotable = sentencesOf(description).filter((sentence) => !namesMoney(sentence));
+  const has = (sentence: string, term: string): boolean =>
+    stemsOf(`${sentence} ${hyphenatedIn(sentence)}`).includes(term);
+  const whole = quotable.find((sentence) => terms.every((term) => has(sentence, term)));
+  const proofs = new Set(
+    terms.map((term) => whole ?? quotable.find((sentence) => has(sentence, term))),
+  );
+  if (proofs.has(undefined)) return undefined;
+  return [...proofs].map((sentence) => `“${sentence ?? ''}”`).join(' ');
 }

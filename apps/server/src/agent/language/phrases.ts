@@ -28,7 +28,7 @@ export const GREETING = telling(
 );
 
 export const THANKS = telling(
-  `thanks?(?:_you)?(?:_(?:very|so)_much|_a_lot)? thx thanx tnx tysm ty$ (?:kind_|best_)?regards cheers perfect awesome (?:good)?bye
+  `thanks?(?:_you)?(?:_(?:very|so)_much|_a_lot|_in_advance)? thx thanx tnx tysm ty (?:kind_|best_)?regards cheers perfect(?!_for) awesome (?:good)?bye
    merci(?:_beaucoup|_bien)? parfait d_accord au_revoir
    (?:muchas_)?gracias perfecto adios
    danke(?:_?schon|_sehr)? vielen_dank perfekt tschuss
@@ -40,7 +40,7 @@ export const THANKS = telling(
 export const OKAY = anyOf('ok(?:ay)? ^(?:cool|great|super)(?=$|_(?:and|how|is|do|what)\\b)', 'g');
 
 export const PRICE = telling(
-  `how_much set_me_back prices? priced pricing costs?
+  `ho?w_much(?:_money)? set_me_back prices? priced pricing costs?
    (?:a_)?combien prix tarifs? coute(?:nt)?
    cuanto(?:_valen?)? cuestan? precios?
    wie_?viel kostet kosten preise? teuer
@@ -49,7 +49,7 @@ export const PRICE = telling(
 );
 
 export const STOCK = telling(
-  `(?:in|out_of)_stock stock(?:ed)? avail(?:able|ability)? for_sale sold_out left how_many
+  `(?:in|out_of)_stock stock(?:ed)? avail(?:able|ability)? for_sale sold_out left(?!_(?:my|it|the|mine|hand\\w*)) how_many(?=_(?:are|r|is|do|u|you|have|left|of|in)\\b|_?[?|]|$)
    en_stock dispo(?:nibles?|nibilite)? epuisee?s? restent? rupture
    disponibles? disponibilidad existencias quedan? agotad[oa]s?
    auf_lager verfugbar vorratig lieferbar ausverkauft
@@ -58,12 +58,17 @@ export const STOCK = telling(
 );
 
 export const CHEAPEST = telling(
-  `cheap(?:er|est)? (?:least|less)_expensive lowest_priced? (?:most_)?affordable inexpensive
+  `cheap(?:er|est)? (?:least|less)_expensive lowest_priced? (?:most_)?affordable inexpensive (?:not|nothing)_(?:too_)?(?:expensive|pricey) (?:on_a_(?:tight_)?)?budget(?:_friendly)?
    (?:moins|pas)_cher(?:e|s|es)?
    (?:mas_)?barat[oa]s?
    (?:gunstig|billig)(?:er|st)?e?[nrs]?
    (?:piu_)?economic(?:[oai]|he) meno_car[oaie]
    (?:mais_)?barat[oa]s?`,
+);
+
+/** Asks for less than what was just shown. */
+export const CHEAPER = anyOf(
+  'cheaper less_expensive (?<!le_|la_|les_)moins_cher(?:e|s|es)? gunstigere?s? billigere?s?',
 );
 
 export const DEAREST = anyOf(
@@ -83,45 +88,50 @@ export const BROWSE = telling(
 
 /** Turns of phrase that ask for nothing, though their words might elsewhere. */
 export const ASIDE = anyOf(
-  String.raw`i_m (?:by_)?any_chance to_bother_you happen_to help_me (?:cant|can_t|cannot)_find to_pick_up
-   send_me(?=_(?:a|the)_link) (?:link|pics?|photos?)_(?:of|to|for) n(?=_than?[xk]|_thx) back(?=_in_stock)
-   \d{1,2}x \d{1,2}(?=_of_(?:the|your|th[eo]se)\b) size(?=_(?:x*[sml]|\d+|small|medium|large)\b)`,
+  String.raw`i_m (?:by_)?any_chance to_bother_you happen_to help_me (?:cant|can_t|cannot)_find(?:_it|_them)? to_pick_up
+   send_me(?=_(?:a|the)_link) (?:not|nothing)_(?:too_)?(?:fancy|flashy|special) (?:not|no)_(?:sure|idea|rush|worries) (?:dont|do_not)_know
+   (?:dumb|silly|stupid|random)_question (?:dont|do_not)_(?:suppose|see) (?:dont|do_not)_want_to_(?:go|spend|pay) to_go_for (?:bar|set|pack|copy)_of (?<=(?:you|u|hi|hey|hello|thanks)_)guys (?<=battery_)life (?:works?|compatible)(?=_(?:with|on|for)\b) connects?(?=_to)
+   n(?=_than?[xk]|_thx) back(?=_in_stock)
+   \d{1,2}x \d{1,2}(?=_of_(?:the|your|th[eo]se)\b) \d\d(?:st|th)`,
   'g',
 );
 
-const RELATIVE = `(?:wife|husband|partner|(?:girl|boy)?friend|[bg]f|m[ou]m|mother|dad|father|son|daughter|sister|brother)`;
+export const MADE_OF = anyOf('made_(?:out_)?(?:of|from)(?=_?(?:[?|]|$))');
 
-/** Who a purchase is for, which no catalog says. */
-export const RECIPIENT = anyOf(
-  `(?:as|for)_an?_(?:birthday_|christmas_)?(?:gift|present) an?_(?:birthday_|christmas_)?(?:gift|present)(?=_for)
-   for_(?:my|our|a)_(?:${RELATIVE}|birthday) for_myself my_${RELATIVE}(?=_(?:wants|needs|likes|loves|would))
-   (?:en|comme)_cadeau pour_(?:mon|ma|une?)_(?:femme|mari|amie?|copine|copain|mere|pere|fils|fille|soeur|frere)
-   (?:de|como|para)_regalo para_(?:mi|una?)_(?:mujer|espos[oa]|marido|novi[oa]|amig[oa]|madre|padre|hij[oa]|herman[oa])
-   als_geschenk fur_meinen?_(?:frau|mann|freund(?:in)?|mutter|vater|sohn|tochter|schwester|bruder)
-   come_regalo per_mi[oa]_(?:moglie|marito|ragazz[oa]|madre|padre|figli[oa]|sorella|fratello)
-   de_presente para_(?:[oa]_)?(?:meu|minha)_(?:mulher|esposa|marido|namorad[oa]|amig[oa]|mae|pai|filh[oa]|irmao?)`,
-  'g',
-);
+/** Turns a quality down, which a search cannot weigh. */
+export const REFUSAL =
+  anyOf(`not no dont doesnt isnt arent wont never without except hates? dislikes? allergic anything_but
+  pas sans sin kein(?:e[nrs]?)? nicht ohne non senza nao sem`);
 
-const FOR = 'for pour para fur per';
-const MY = 'my mon ma mes mis mein(?:e[mnr]?)? mio mia miei meus? minhas?';
+/** A remark that makes a demand: "it has to be green". */
+export const INSISTS = anyOf('(?:has|have|got)_to_be must prefers? only ideally');
 
-/** "A case for my phone" asks for a product, and this leaves "for" in its place. */
-export const FOR_MY = new RegExp(`(${anyOf(FOR).source}) ${anyOf(`${MY} mi`).source}`, 'g');
+export const WHEREABOUTS = anyOf('(?:live|living|based|located|am|im|re)_(?:in|from)');
 
-/** Any other "my" is about an order or a thing already owned, which only the team can look into. */
-export const OWNED = anyOf(
-  `${MY} mi_pedido (?:i|ive|i_ve|just)_(?:bought|ordered|received|paid|got) ^got_the`,
-);
+export const OR: Record<Locale, string> = {
+  en: 'or',
+  fr: 'ou',
+  es: 'o',
+  de: 'oder',
+  it: 'o',
+  pt: 'ou',
+};
 
-/** Made of filler alone, yet no search: an offer to sell, or a question of when. */
-export const OTHER_BUSINESS = anyOf(
-  `(?:i|we|to)_sell (?:you|u)_(?:buy|take_back) when(?=_.*\\b(?:comes?|get|be_here)\\b)`,
+/** Each picks one of the cards that were shown. */
+export const ORDINALS = [
+  'first 1st premiere? primer[oa] erste prim[oa] primeir[oa]',
+  'second 2nd deuxieme segund[oa] zweite second[oa]',
+  'third 3rd troisieme tercer[oa] dritte terz[oa] terceir[oa]',
+].map(
+  (words) =>
+    new RegExp(
+      `\\b(?:the|l[ae]|el|d(?:er|ie|as)|il|[oa]) ${anyOf(words).source}(?: one\\b|(?= ?(?:[?|]|$)))`,
+    ),
 );
 
 /** Points at what was just shown: "do you have it in blue?" */
 export const POINTS_BACK = anyOf(
-  `it(?!_possible) they them th(?:at|is|e_same)_one th[eo]se ^(?:and_|what_about_)?in
+  `it(?!_possible) they them ones? (?:is|was|does|for)_that th[eo]se ^(?:and_|what_about_)?in
    celui celle l_avez existe_t_(?:il|elle)
    lo_(?:tienen|teneis|hay) ese esa
    gibt_es_(?:das|die|den|ihn|sie)_(?:auch_)?in
@@ -130,13 +140,18 @@ export const POINTS_BACK = anyOf(
 );
 
 /** In a title, what follows is what the product suits, not what it is. */
-export const SUITS = anyOf(`${FOR} compatible fits`);
+export const SUITS = anyOf('for pour para fur per compatible fits');
 
 /** A word before one of these names another thing: a "Phone Case" is no phone. */
 export const SERVES =
   anyOf(`cases? covers? holders? stands? straps? chargers? cables? adapters? mounts? protectors?
   racks? cleaners? grinders? makers? filters? refills? bags? mugs? cups? bowls? tables? toys? food prints?
   posters? stickers?`);
+
+/** These stand for the noun that they come before: "Hoop Earrings" are hoops. */
+export const STYLE = anyOf(
+  'stud hoop bangle choker pendant polo chino cargo loafer tote crossbody',
+);
 
 /** At the end of an English title, these tell its variants apart and do not say what it is. */
 export const VARIANT =

@@ -5,14 +5,14 @@ export interface PriceRange {
   max?: number;
 }
 
-const CURRENCY = String.raw`(?:[$€£]|(?:euros?|eur|dollars?|dolares|dollari|usd|bucks|pounds?|gbp|chf|reais)\b)`;
+const CURRENCY = String.raw`(?:[$€£]|(?:euros?|eur|dollars?|dolares|dollari|usd|bucks|quid|pounds?|gbp|chf|reais)\b)`;
 const UNIT = String.raw`(?:%|(?:[cm]?m|k?g|lbs?|oz|m?l|[gt]b|w|inch(?:es)?|days?|hours?|years?)\b)`;
 /** A number with a unit is a size or a time, not a price. */
 const AMOUNT = String.raw`(?:${CURRENCY} ?)?(\d+(?:[.,]\d+| \d{3}\b)*)(?![\da-z]|[.,]\d| ?${UNIT})(?: ?${CURRENCY})?`;
 
 const AT_MOST =
   anyOf(`under below (?:less|cheaper)_th[ae]n (?:no|not|nothing)_(?:over|above|more_than) up_to at_most max(?:imum|imal|imo)?
-  budget(?:_is|_of)? moins_de jusqu.a (?:por_)?menos_de por_debajo_de hasta unter bis(?:_zu)? weniger_als hochstens
+  budget(?:s|_is|_of)? (?:don.?t|do_not|can.?t)_(?:want_to_|wanna_)?(?:go|spend|pay)_(?:over|above|more_than) within moins_de jusqu.a (?:por_)?menos_de por_debajo_de hasta unter bis(?:_zu)? weniger_als hochstens
   sotto(?:_i)? meno_di fino_a massimo ate abaixo_de`);
 const AT_LEAST =
   anyOf(`over above more_than at_least plus_de mas_de uber mehr_als sopra(?:_i)? piu_di
@@ -28,13 +28,19 @@ const BOUNDS: [RegExp, (amounts: number[]) => PriceRange][] = [
     (amounts) => ({ min: Math.min(...amounts), max: Math.max(...amounts) }),
   ],
   [new RegExp(`(?:${AT_MOST.source}|<) ?(?:${ABOUT.source} )?${AMOUNT}`), ([max]) => ({ max })],
-  [new RegExp(`${AMOUNT} (?:or less|or under|max(?:imum)?)\\b`), ([max]) => ({ max })],
+  [
+    new RegExp(`${AMOUNT} (?:or less|or under|or so|tops|budget|to spend|max(?:imum)?)\\b`),
+    ([max]) => ({ max }),
+  ],
   [new RegExp(`${AT_LEAST.source} ?${AMOUNT}`), ([min]) => ({ min })],
   [
-    // Without a currency it may as well be a count or a size.
-    new RegExp(`${ABOUT.source} (?=${CURRENCY}|[\\d.,]+ ?${CURRENCY})${AMOUNT}`),
+    // With more words after it and no currency, it may as well be a count or a size.
+    new RegExp(`${ABOUT.source} (?=${CURRENCY}|[\\d.,]+ ?(?:${CURRENCY}|[?!]|$))${AMOUNT}`),
     ([price = 0]) => ({ min: price * (1 - ABOUT_SHARE), max: price * (1 + ABOUT_SHARE) }),
   ],
+  [new RegExp(`\\bfor ${AMOUNT}(?= ?(?:[?!]|$))`), ([max]) => ({ max })],
+  // "I only have $20"
+  [new RegExp(`(?=${CURRENCY}|\\b\\d[\\d.,]* ?${CURRENCY})${AMOUNT}`), ([max]) => ({ max })],
 ];
 
 const MONEY = new RegExp(String.raw`${CURRENCY} ?\d|\d ?${CURRENCY}`, 'i');

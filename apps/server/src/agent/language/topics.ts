@@ -17,7 +17,7 @@ const TOPIC_WORDS: Record<Topic, RegExp> = {
     pagament(?:os?|i) pagare`),
   warranty: anyOf(`warrant(?:y|ies) guarantee garanti(?:e|es|as?) gewahrleistung garanzia`),
   hours:
-    anyOf(`open(?:s|ing)? horaires? ouver(?:te?s?|ture) horarios? abiert[oa]s? abr(?:en|em|imos)
+    anyOf(`open(?:s|ing)? clos(?:es?|ing) horaires? ouver(?:te?s?|ture) horarios? abiert[oa]s? abr(?:en|em|imos)
     offnungszeiten geoffnet orari apert(?:[oai]|ura) abert[oa]s?`),
   contact: anyOf(`contact(?:er|ez|o|ar)? kontakt(?:ieren)? contatt(?:[oi]|are|arvi) contato`),
 };
@@ -26,8 +26,32 @@ export function topicOf(word: string): Topic | undefined {
   return TOPICS.find((topic) => TOPIC_WORDS[topic].test(word));
 }
 
+const WORDINGS: [RegExp, string][] = [
+  [anyOf('(?:your|ur|store|shop|business)_hours', 'g'), 'opening'],
+  [anyOf('(?<=orders?_.*)(?:go|sent)_out', 'g'), 'ship'],
+  [anyOf('(?:send|take|bring)_(?:\\w+_){0,2}back (?:my_)?money_back', 'g'), 'return'],
+  [anyOf('(?:send|post|mail)(?=_(?:\\w+_)?to_(?!(?:me|my)\\b))', 'g'), 'ship'],
+  [anyOf('(?:how_long|how_soon)_(?:\\w+_){1,6}(?:arrive|get_here)', 'g'), 'how long is shipping'],
+  [
+    anyOf(
+      '(?:physical|actual|real)_(?:store|shop|location) (?:visit|come_(?:in)?to)_(?:you|(?:the|your)_(?:store|shop))',
+      'g',
+    ),
+    'opening',
+  ],
+  [anyOf('pay(?=_for_(?:the_)?(?:ship|deliver|postage|return))', 'g'), ''],
+  [anyOf('usa', 'g'), 'united states'],
+  [anyOf('paypal visa mastercard amex klarna (?:credit|debit)_cards?', 'g'), 'pay $&'],
+];
+
+/** Puts a topic's name where a question only describes it: "can I send it back?" */
+export function nameTopics(words: string): string {
+  return WORDINGS.reduce((text, [wording, name]) => text.replace(wording, name), words);
+}
+
 const ASKING_WORDS = anyOf(`long times? hours? days? fees? charges? rates? methods? options? terms
-  ways? works? items? delais? frais temps moyens? tarda tiempo plazos? gastos metodos? formas?
+  ways? works? items? fast quick(?:ly)? arrives? orders? countr(?:y|ies) window period cards? credit debit
+  rules? pieces? minimum spend qualify threshold working business usual offered accepted allowed visit cover(?:ed|s)? included? delais? frais temps moyens? tarda tiempo plazos? gastos metodos? formas?
   lange dauert dauer tempi tempo spese metodi prazos? demora`);
 
 /** Such a word only frames a question on a topic: "how long does delivery take?" */

@@ -1,78 +1,131 @@
 import type { Locale } from '@live-chat/protocol';
 import { fold } from '../../catalog/fold';
+import { clausesOf, ENQUIRY, PAUSE, type Clause } from './clauses';
 import { isFiller, localeOfQuestion } from './filler';
+import { mentionIn } from './mentions';
+import { isOutOfReach } from './out-of-reach';
 import * as phrases from './phrases';
-import { takePriceRange, type PriceRange } from './price-range';
+import { takePriceRange } from './price-range';
+import { queriesOf, type Query } from './queries';
+import { isQuality, joinCompounds, splitCompound } from './thesaurus';
+import { nameTopics, topicOf } from './topics';
 import { wordsOf } from './words';
 
 const LONGEST_QUESTION = 500;
 
-/** What a search must match. */
-export interface Query extends PriceRange {
-  /** Folded, and without filler. */
-  words: string[];
-  /** The word that says what kind of thing is wanted. */
-  head?: string;
-  /** Asks in English for a kind of thing by its one word: "an iron", "birds". */
-  wantsKind?: boolean;
-  order?: 'cheapest' | 'dearest';
-}
-
 export interface Understanding {
   locale: Locale;
   query: Query;
+  /** Other readings, for when the first finds nothing. */
+  alternatives: Query[];
   greets: boolean;
   thanks: boolean;
   browses: boolean;
   asksPrice: boolean;
   asksStock: boolean;
-  /** It is about the visitor's own order or other business, or too long to be a search. */
+  /** It is for the team to answer, or too long to be a search. */
   isOutOfReach: boolean;
+  /** It is about a thing that the visitor has, so a page may answer it and a card does not. */
+  isAboutOwn: boolean;
   pointsBack: boolean;
+  /** Asks for what was shown, and no more: "I'll take it". */
+  wantsIt: boolean;
+  wantsCheaper: boolean;
+  /** Which of the cards shown it means, from 0. */
+  picks?: number;
+}
+
+/** The words of a folded text, with a mark wherever it pauses or asks. */
+function punctuated(text: string): string {
+  return text
+    .replace(/(?<=n)['’](?=t\b)|(?<=\bi)['’](?=(?:m|d|ve|ll)\b)|(?<=(?:they|you|that))['’]/g, '')
+    .split(/(\?|[!;:()|…]|[.,](?!\d)| [-–—]+ )/)
+    .map((part, place) => {
+      if (place % 2 === 1) return part === '?' ? part : PAUSE;
+      return joinCompounds(wordsOf(part)).flatMap(splitCompound).join(' ');
+    })
+    .join(' ');
 }
 
 /** Reads a visitor's text, who is known to write in `known` unless the text shows otherwise. */
 export function understand(whole: string, known: Locale): Understanding {
   const text = whole.slice(0, LONGEST_QUESTION);
   const locale = localeOfQuestion(wordsOf(text), known);
-  const { range, rest } = takePriceRange(fold(text).replace(/\s+/g, ' '));
-  let unread = wordsOf(rest).join(' ');
+  const { range, rest } = takePriceRange(fold(text).replaceAll('\n', PAUSE).replace(/\s+/g, ' '));
+  const tidy = (words: string): string => words.replace(/ +/g, ' ').trim();
+  let unread = nameTopics(tidy(punctuated(rest)));
+  const said = unread;
   const take = (pattern: RegExp, replacement = ''): boolean => {
     const before = unread;
-    unread = unread.replace(pattern, replacement).replace(/ +/g, ' ').trim();
+    unread = tidy(unread.replace(pattern, replacement));
     return unread !== before;
   };
 
-  take(/\byour hours\b/, 'opening');
   take(phrases.ASIDE);
-  take(phrases.RECIPIENT);
-  take(phrases.FOR_MY, '$1');
+  take(phrases.MADE_OF, 'material');
   const order = take(phrases.CHEAPEST) ? 'cheapest' : take(phrases.DEAREST) ? 'dearest' : undefined;
+  const place = phrases.ORDINALS.findIndex((ordinal) => take(ordinal, 'that one'));
   const intents = {
-    greets: take(phrases.GREETING),
-    thanks: [take(phrases.THANKS), take(phrases.OKAY)].includes(true),
-    browses: take(phrases.BROWSE),
-    asksStock: take(phrases.STOCK),
-    asksPrice: take(phrases.PRICE),
-    isOutOfReach:
-      text !== whole || phrases.OWNED.test(unread) || phrases.OTHER_BUSINESS.test(unread),
+    greets: take(phrases.GREETING, PAUSE),
+    thanks: [take(phrases.THANKS, PAUSE), take(phrases.OKAY, PAUSE)].includes(true),
+    browses: take(phrases.BROWSE, `${PAUSE} ${ENQUIRY}`),
+    asksStock: take(phrases.STOCK, ENQUIRY),
+    asksPrice: take(phrases.PRICE, ENQUIRY),
     pointsBack: phrases.POINTS_BACK.test(unread),
+    wantsCheaper: phrases.CHEAPER.test(said),
+    picks: place < 0 ? undefined : place,
   };
-  const words = wordsOf(unread).filter((word) => !isFiller(word, locale) && !isLink(word));
-  const head = words.at(locale === 'en' || locale === 'de' ? -1 : 0);
-  const wantsKind = locale === 'en' && words.length === 1 && namesKind(unread, head ?? '');
-  return { locale, query: { words, head, wantsKind, order, ...range }, ...intents };
+
+  const read = (choice: string): Clause[] =>
+    clausesOf(choice, locale).map((clause) =>
+      binds(clause, said, locale) ? { ...clause, kind: 'question' } : clause,
+    );
+  const readings = choicesIn(unread, locale).map((choice) =>
+    read(choice).map((clause) => mentionIn(clause, locale)),
+  );
+  const [mentions = []] = readings;
+  const [query, ...alternatives] = readings
+    .flatMap((each) => queriesOf(each, locale))
+    .map((each): Query => {
+      const wantsKind = each.wantsKind ?? (locale === 'en' && namesKind(unread, each));
+      return { ...each, wantsKind, order, locale, ...range };
+    }) as [Query, ...Query[]];
+  return {
+    locale,
+    query,
+    alternatives,
+    isOutOfReach: text !== whole || isOutOfReach(said, mentions),
+    isAboutOwn: mentions.some(({ kind, isOwned }) => kind === 'question' && isOwned),
+    wantsIt: mentions.some(({ kind, isPronoun }) => kind === 'request' && isPronoun),
+    ...intents,
+  };
 }
 
-function namesKind(sentence: string, word: string): boolean {
+/** A remark that cannot be passed over: "she hates gold", or where a parcel is to go. */
+function binds({ kind, words }: Clause, message: string, locale: Locale): boolean {
+  if (kind !== 'remark') return false;
+  const text = words.join(' ');
+  const isOnShipping = message.split(' ').some((word) => topicOf(word) === 'shipping');
+  if (isOnShipping && phrases.WHEREABOUTS.test(text)) return true;
+  const isChoosy = phrases.REFUSAL.test(text) || phrases.INSISTS.test(text);
+  return isChoosy && words.some((word) => isQuality(word, locale));
+}
+
+/** "A red or blue cap" is read once with each. */
+function choicesIn(text: string, locale: Locale): string[] {
+  const choice = new RegExp(`(\\w+ )?(\\w+) ${phrases.OR[locale]} (?:an? |the )?(\\w+)`);
+  const [, , , other] = choice.exec(text) ?? [];
+  if (other === undefined || isFiller(other, locale)) return [text];
+  // In "is it solid oak or veneer?" the first choice has two words.
+  const endings = /^(?:is|are) /.test(text) ? ['$1$2', '$1$3', '$3'] : ['$1$2', '$1$3'];
+  return endings.map((ending) => text.replace(choice, ending));
+}
+
+function namesKind(sentence: string, { words: [word, ...others], head }: Query): boolean {
+  if (head === undefined || word === undefined || others.length > 0) return false;
   const words = wordsOf(sentence);
   const before = words[words.indexOf(word) - 1] ?? '';
-  return /^an?$/.test(before) || (word.endsWith('s') && !/^(?:the|with)$/.test(before));
-}
-
-/** English titles keep these in any language's question: "der Hoodie with Logo". */
-function isLink(word: string): boolean {
-  return ['with', 'for', 'and', 'the', 'of'].includes(word);
+  return /^(?:an?|my)$/.test(before) || (word.endsWith('s') && !/^(?:the|with)$/.test(before));
 }
 
 export function limitsPrice({ min, max, order }: Query): boolean {

@@ -12,6 +12,7 @@ export function wordsOf(text: string): string[] {
 const ENDINGS: [RegExp, string][] = [
   [/(?<=\p{Letter}{2}[^s])s$/u, ''],
   [/(?<=\p{Letter}[ae]u)x$/u, ''],
+  [/(?<=\p{Letter}{4}i)z(?=ed$)/u, 's'],
   [/(?<=\p{Letter}{3})(?:ie|y)$/u, 'i'],
   [/(?<=\p{Letter}{4})(?:ed|en|[aeio])$|(?<=\p{Letter}{2}x)e$/u, ''],
 ];

@@ -1,5 +1,6 @@
 import MiniSearch from 'minisearch';
 import type { SourcePage } from '../../catalog/source-reader';
+import { countryOf } from '../language/countries';
 import { namesMoney } from '../language/price-range';
 import { framesTopic, topicOf } from '../language/topics';
 import { sentencesOf, stemOf, wordsOf } from '../language/words';
@@ -7,6 +8,7 @@ import { sentencesOf, stemOf, wordsOf } from '../language/words';
 const PASSAGE_LENGTH = 400;
 const HEADING_WORDS = 8;
 const SHOWN = 2;
+const DURATION = /\b(?:hours?|days?|weeks?|months?|years?)\b/;
 
 export interface Passage {
   text: string;
@@ -15,8 +17,8 @@ export interface Passage {
 }
 
 function termOf(word: string): string {
-  const topic = topicOf(word);
-  return topic ? `#${topic}` : stemOf(word);
+  const shared = topicOf(word) ?? countryOf(word);
+  return shared ? `#${shared}` : stemOf(word);
 }
 
 function isHeading(line: string): boolean {
@@ -60,14 +62,17 @@ export class PassageIndex {
 
   search(words: string[]): Passage[] {
     const isOnTopic = words.some(topicOf);
-    const wanted = isOnTopic ? words.filter((word) => !framesTopic(word)) : words;
+    const asksTime = words.includes('long');
+    const wanted = isOnTopic || asksTime ? words.filter((word) => !framesTopic(word)) : words;
     return this.index
       .search(wanted.join(' '))
       .flatMap(({ id, match }) => {
         const passage = this.passages[id as number];
         if (!passage) return [];
         // One word in passing answers nothing, and a product's price is for its card to give.
-        const isAboutIt = wanted.length > 1 || Object.values(match).flat().includes('heading');
+        const isAboutIt = asksTime
+          ? DURATION.test(passage.text)
+          : wanted.length > 1 || Object.values(match).flat().includes('heading');
         const isPriceList = passage.page !== undefined && namesMoney(passage.text);
         return isOnTopic || (isAboutIt && !isPriceList) ? passage : [];
       })

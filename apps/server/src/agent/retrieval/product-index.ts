@@ -1,54 +1,35 @@
-import MiniSearch, { type MatchInfo } from 'minisearch';
-import type { Query } from '../language/understand';
+import type { Locale } from '@live-chat/protocol';
+import MiniSearch from 'minisearch';
 import { isInRange } from '../language/price-range';
+import type { Query } from '../language/queries';
+import { isThing } from '../language/thesaurus';
 import { topicOf } from '../language/topics';
-import { compoundsOf, readTitle, type Listing, type Title } from './product-terms';
-import { Vocabulary } from './vocabulary';
+import { compoundsOf, hyphenatedIn, readTitle, type Listing } from './product-terms';
+import {
+  best,
+  termIn,
+  termsIn,
+  unweighed,
+  weigh,
+  type Candidate,
+  type Entry,
+  type Field,
+  type ProductMatches,
+  type Wanted,
+} from './ranking';
+import { Vocabulary, type Choices } from './vocabulary';
 
-const SHOWN = 3;
-const KEYWORD_TERMS = 40;
-const DESCRIPTION_TERMS = 80;
+const TERMS = { title: 40, keywords: 40, description: 80 };
+/** One word of a purpose in a description is a stray word. */
+const FEWEST_CLUES = 2;
+const MOST_HINTS = 8;
 
 /** Roughly what each of these takes in memory, in bytes. */
 const BYTES = { product: 1300, indexedTerm: 60, newTerm: 400 };
 
-type Field = 'name' | 'suits' | 'keywords';
-
-interface Entry extends Title {
-  id: string;
-  price: number;
-  inStock: boolean;
-  /** All its terms, between spaces. A description only confirms a match, so it is not indexed. */
-  terms: string;
-}
-
-/** A query in the catalog's own terms. */
-interface Wanted extends Pick<Query, 'wantsKind'> {
-  terms: string[];
-  head: string;
-}
-
-interface Candidate {
-  entry: Entry;
-  /** How many of the query's terms are in the product's name. */
-  named: number;
-  isWholeName: boolean;
-  /** The terms that only its description has. */
-  described: string[];
-}
-
-export interface ProductMatches {
-  /** The best few, best first. */
-  ids: string[];
-  total: number;
-  isCorrected: boolean;
-  /** The terms that were found only in the first one's description. */
-  described: string[];
-}
-
 export const NO_PRODUCTS: ProductMatches = { ids: [], total: 0, isCorrected: false, described: [] };
 
-/** One site's products. A product matches only if it accounts for every word of the query. */
+/** One site's products. A product matches only if it accounts for every word that binds. */
 export class ProductIndex {
   private readonly entries: Entry[] = [];
   private readonly vocabulary = new Vocabulary();
@@ -64,12 +45,15 @@ export class ProductIndex {
     const known = vocabulary.size;
     const read = readTitle(title);
     const { name, suits } = read;
-    const spellings = [...name, ...compoundsOf(title)];
-    const searchWords = vocabulary.addText(keywords, KEYWORD_TERMS);
+    vocabulary.addText(title, TERMS.title);
+    const spellings = [...name, ...vocabulary.addText(compoundsOf(title), TERMS.title)];
+    const searchWords = vocabulary.addText(`${keywords} ${compoundsOf(keywords)}`, TERMS.keywords);
     const labels = [...spellings, ...suits, ...searchWords];
-    const terms = ['', ...labels, ...vocabulary.addText(description, DESCRIPTION_TERMS), ''].join(
-      ' ',
+    const told = vocabulary.addText(
+      `${description} ${hyphenatedIn(description)}`,
+      TERMS.description,
     );
+    const terms = ['', ...labels, ...told, ''].join(' ');
     vocabulary.addLabels(labels);
     this.index.add({
       id: this.entries.push({ id, price: Number(price), inStock, terms, ...read }) - 1,
@@ -81,84 +65,80 @@ export class ProductIndex {
     return BYTES.product + id.length + terms.length + indexed;
   }
 
+  /** Whether a title or a search word has this word. */
+  names(word: string, locale: Locale): boolean {
+    return this.vocabulary.isLabel(word, locale);
+  }
+
   search(query: Query): ProductMatches {
-    if (query.words.length === 0) return this.browse(query);
-    const spelling = this.vocabulary.spell(query.words);
-    if (!spelling || query.words.every(topicOf)) return NO_PRODUCTS;
-    const terms = [...new Set(spelling.terms.values())];
-    const head = spelling.terms.get(query.head ?? '') ?? '';
-    const spaced = terms.map((term) => ` ${term} `);
+    const {
+      words,
+      duties = [],
+      hints = [],
+      locale = 'en',
+      wantsKind,
+      isOpen,
+      isAbout,
+      wearer,
+    } = query;
+    const spelling = this.vocabulary.spell(words, locale);
+    if (!spelling || (words.length > 0 && words.every(topicOf))) return NO_PRODUCTS;
+    const choicesFor = (some: string[]): Choices[] =>
+      [...new Set(some)].map((word) => this.vocabulary.choicesFor(word, locale));
+    const wanted: Wanted = {
+      required: [...new Set(spelling.choices.values())],
+      head: spelling.choices.get(query.head ?? ''),
+      duties: choicesFor(duties),
+      hints: choicesFor(hints)
+        .filter(({ length }) => length > 0)
+        .slice(0, MOST_HINTS),
+      wantsKind,
+      isOpen,
+      isAbout,
+      wearer: wearer && {
+        own: this.vocabulary.choicesFor(wearer, 'en'),
+        other: this.vocabulary.choicesFor(wearer === 'men' ? 'women' : 'men', 'en'),
+      },
+      isHeadAThing: isThing(query.head ?? '', locale),
+    };
+    const candidates = words.length > 0 ? this.named(wanted, query) : this.browse(wanted, query);
+    return { ...best(candidates, query), isCorrected: spelling.isCorrected };
+  }
+
+  /** By title and search words, and for "something" by the descriptions too. */
+  private named(wanted: Wanted, query: Query): Candidate[] {
+    const { required, isOpen } = wanted;
     const accountsForAll = (entry: Entry | undefined): boolean =>
       entry !== undefined &&
       isInRange(entry.price, query) &&
-      spaced.every((term) => entry.terms.includes(term));
+      required.every((choices) => termIn(entry, choices) !== undefined);
     const candidates = this.index
       // Unlike a filter, a boost of 0 spares the work of scoring a product.
-      .search(terms.join(' '), {
+      .search(required.flat().join(' '), {
         boostDocument: (id: number) => Number(accountsForAll(this.entries[id])),
       })
       .flatMap(({ id, match }) => {
         const entry = this.entries[id as number];
-        return entry ? weigh(entry, match, { terms, head, wantsKind: query.wantsKind }) : [];
+        return entry ? weigh(entry, match, wanted) : [];
       });
+    if (candidates.length === 0 && isOpen) {
+      return this.entries.filter(accountsForAll).flatMap((entry) => weigh(entry, {}, wanted));
+    }
     // Whoever names a product in full wants that one, and not all that resemble it.
-    const whole = terms.length > 1 ? candidates.filter(({ isWholeName }) => isWholeName) : [];
-    const matches = best(whole.length > 0 && !query.order ? whole : candidates, query);
-    return { ...matches, isCorrected: spelling.isCorrected };
+    const whole = required.length > 1 ? candidates.filter(({ isWholeName }) => isWholeName) : [];
+    return whole.length > 0 && !query.order ? whole : candidates;
   }
 
-  private browse(query: Query): ProductMatches {
-    const candidates = this.entries
-      .filter(({ price }) => isInRange(price, query))
-      .map((entry) => ({ entry, named: 0, isWholeName: false, described: [] }));
-    return best(candidates, query);
+  /** With no word that binds: everything, or for "something to…" what is described so. */
+  private browse({ duties, hints }: Wanted, query: Query): Candidate[] {
+    const inRange = this.entries.filter(({ price }) => isInRange(price, query));
+    if (!query.isOpen) return inRange.map(unweighed);
+    const clues = [...duties, ...hints].filter(({ length }) => length > 0);
+    if (clues.length < FEWEST_CLUES) return [];
+    return inRange.flatMap((entry) => {
+      const described = [...new Set(termsIn(entry, clues))];
+      const hinted = described.length;
+      return hinted < FEWEST_CLUES ? [] : { ...unweighed(entry), hinted, described };
+    });
   }
-}
-
-/** Nothing if the product only mentions what was asked for. */
-function weigh(entry: Entry, match: MatchInfo, { terms, head, wantsKind }: Wanted): Candidate | [] {
-  const isIn = (term: string, field: Field): boolean =>
-    Object.hasOwn(match, term) && Boolean(match[term]?.includes(field));
-  const isLabel = (term: string): boolean =>
-    isIn(term, 'name') || (isIn(term, 'keywords') && !isIn(term, 'suits'));
-  const named = terms.filter((term) => isIn(term, 'name')).length;
-  const namesItsKind = terms.includes(entry.name.at(-1) ?? '');
-  const { serves } = entry;
-
-  if (serves?.thing === head && !terms.includes(serves.kind)) return [];
-  if (wantsKind && entry.motifs.includes(head) && !isIn(head, 'keywords')) return [];
-  const isAccessoryAskedFor = named > 0 && isIn(head, 'suits');
-  if (!isLabel(head) && !namesItsKind && !isAccessoryAskedFor) return [];
-  return {
-    entry,
-    named,
-    isWholeName: named === terms.length && entry.name.every((term) => terms.includes(term)),
-    described: terms.filter((term) => !Object.hasOwn(match, term)),
-  };
-}
-
-function best(candidates: Candidate[], { order }: Query): ProductMatches {
-  const inStockFirst = (a: Candidate, b: Candidate): number =>
-    Number(b.entry.inStock) - Number(a.entry.inStock);
-  const byPrice = (a: Candidate, b: Candidate): number =>
-    inStockFirst(a, b) || (a.entry.price - b.entry.price) * (order === 'dearest' ? -1 : 1);
-  const byFit = (a: Candidate, b: Candidate): number =>
-    Number(b.isWholeName) - Number(a.isWholeName) ||
-    a.described.length - b.described.length ||
-    b.named - a.named ||
-    inStockFirst(a, b) ||
-    a.entry.name.length - b.entry.name.length;
-  const compare = order ? byPrice : byFit;
-  let shown: Candidate[] = [];
-  for (const candidate of candidates) {
-    const last = shown[SHOWN - 1];
-    if (last && compare(candidate, last) >= 0) continue;
-    shown = [...shown, candidate].sort(compare).slice(0, SHOWN);
-  }
-  return {
-    ids: shown.map(({ entry }) => entry.id),
-    total: candidates.length,
-    isCorrected: false,
-    described: shown[0]?.described ?? [],
-  };
 }

@@ -1,6 +1,7 @@
 import type { Product } from '@live-chat/protocol';
 import { fold } from '../../catalog/fold';
-import { SERVES, SUITS, VARIANT } from '../language/phrases';
+import { SERVES, STYLE, SUITS, VARIANT } from '../language/phrases';
+import { isShopWord, joinCompounds } from '../language/thesaurus';
 import { stemOf, wordsOf } from '../language/words';
 
 export type Listing = Pick<
@@ -12,7 +13,9 @@ export type Listing = Pick<
 export interface Title {
   /** The stems up to any "for". */
   name: string[];
-  /** The stems after it. */
+  /** The first of them, unless it is an everyday word: a brand or a model. */
+  model?: string;
+  /** The stems after the "for". */
   suits: string[];
   /** The stems that only describe it: in "Gold Bird Necklace", the bird. */
   motifs: string[];
@@ -28,7 +31,10 @@ function motifsOf(title: string): string[] {
     title.replace(/\s(?:[-–|(]|(?:with|for|in|de|en|avec|con|mit|com)\s).*|,.*/i, ''),
   );
   const nounAt = words.findLastIndex((word) => !VARIANT.test(word));
-  return words.slice(1, Math.max(nounAt, 0)).map(stemOf);
+  return words
+    .slice(1, Math.max(nounAt, 0))
+    .filter((word) => !STYLE.test(word))
+    .map(stemOf);
 }
 
 export function readTitle(title: string): Title {
@@ -40,14 +46,25 @@ export function readTitle(title: string): Title {
   const [thing, kind] = [name[kindAt - 1], name[kindAt]];
   return {
     name,
+    model: isShopWord(nameWords[0] ?? '', 'en') ? undefined : name[0],
     motifs: motifsOf(title),
     suits: words.slice(nameWords.length + 1).map(stemOf),
     serves: thing !== undefined && kind !== undefined ? { thing, kind } : undefined,
   };
 }
 
-/** "T-Shirt" is also typed as one word. */
-export function compoundsOf(text: string): string[] {
-  const compounds = fold(text).match(/\b(?:\w+-\w+|[a-z] [a-z]{3,})/g) ?? [];
-  return compounds.map((compound) => stemOf(compound.replace(/[- ]/, '')));
+/** "Wi-Fi" is also typed as one word. */
+export function hyphenatedIn(text: string): string {
+  const compounds = text.includes('-') ? fold(text).match(/\b\w+-\w+/g) : [];
+  return (compounds ?? []).join(' ').replaceAll('-', '');
+}
+
+/** So are "V Neck", "2 m" and the names that the thesaurus joins, such as "sans fil". */
+export function compoundsOf(label: string): string {
+  const words = wordsOf(label);
+  const lettered = fold(label).match(/\b(?:[a-z] [a-z]{3,}|\d+ [a-z]{1,2}\b)/g) ?? [];
+  const joined = joinCompounds(words).filter((word) => !words.includes(word));
+  return [hyphenatedIn(label), ...lettered.map((pair) => pair.replace(' ', '')), ...joined].join(
+    ' ',
+  );
 }

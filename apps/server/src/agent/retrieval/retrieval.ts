@@ -4,9 +4,9 @@ import type { Context } from '../../context';
 import type { AgentQuestion } from '../agent';
 import { readInstructions } from '../language/instructions';
 import { isInRange } from '../language/price-range';
-import type { Query } from '../language/understand';
+import type { Query } from '../language/queries';
 import type { Passage } from './passage-index';
-import type { ProductMatches } from './product-index';
+import type { ProductMatches } from './ranking';
 import { SearchProcess } from './search-process';
 
 export interface Found extends Omit<ProductMatches, 'ids'> {

@@ -1,8 +1,12 @@
 import type { SourcePage } from '../../catalog/source-reader';
-import type { Query } from '../language/understand';
+import type { Query } from '../language/queries';
+import { isThing } from '../language/thesaurus';
+import { topicOf } from '../language/topics';
+import { wordsOf } from '../language/words';
 import { PassageIndex, type Passage } from './passage-index';
-import { NO_PRODUCTS, ProductIndex, type ProductMatches } from './product-index';
+import { NO_PRODUCTS, ProductIndex } from './product-index';
 import type { Listing } from './product-terms';
+import type { ProductMatches } from './ranking';
 
 /** For all sites together, by estimate. */
 const BUDGET_BYTES = 384 * 2 ** 20;
@@ -21,6 +25,24 @@ interface SiteIndex {
 export interface Matches {
   products: ProductMatches;
   passages: Passage[];
+}
+
+/** A policy holds for the boots without naming them, unless it names other things. */
+function generalPassages(
+  { words, locale = 'en' }: Query,
+  products: ProductIndex,
+  quotable: (words: string[]) => Passage[],
+): Passage[] {
+  const isPolicy = words.some(topicOf);
+  const goods = words.filter(
+    (word) => !topicOf(word) && (isPolicy || isThing(word, locale)) && products.names(word, locale),
+  );
+  if (goods.length === 0) return [];
+  return quotable(words.filter((word) => !goods.includes(word))).filter(({ text }) =>
+    wordsOf(text)
+      .filter((word) => isThing(word, 'en') && products.names(word, 'en'))
+      .every((head) => products.search({ words: [...goods, head], head, locale }).total > 0),
+  );
 }
 
 /** Each site's own index. Past the budget, the one that was used longest ago is dropped. */
@@ -76,9 +98,16 @@ export class SiteIndexes {
     if (query.words.length > LONGEST_QUERY) return { products: NO_PRODUCTS, passages: [] };
     const factIndex = new PassageIndex();
     for (const fact of facts) factIndex.addFact(fact);
+    const found = products.search(query);
+    const quotable = (words: string[]): Passage[] => [
+      ...factIndex.search(words),
+      ...passages.search(words),
+    ];
+    const exact = quotable(query.words);
+    const isAnswered = exact.length > 0 || found.total > 0;
     return {
-      products: products.search(query),
-      passages: [...factIndex.search(query.words), ...passages.search(query.words)],
+      products: found,
+      passages: isAnswered ? exact : generalPassages(query, products, quotable),
     };
   }
 

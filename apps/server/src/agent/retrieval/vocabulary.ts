@@ -1,24 +1,33 @@
+import type { Locale } from '@live-chat/protocol';
 import SearchableMap from 'minisearch/SearchableMap';
+import { isShopWord, soundalikeOf, synonymsOf } from '../language/thesaurus';
 import { stemOf, wordsOf } from '../language/words';
 
 const SHORTEST_TYPO = 5;
-/** Below this, a changed letter too often makes another word: "shorts" and "shirts". */
-const SHORTEST_WITH_WRONG_LETTER = 7;
+const SHORTEST_PART = 4;
+/** Below these, a changed letter too often makes another word: "boats" and "boots". */
+const SHORTEST_WITH_WRONG = { vowel: 6, letter: 7 };
 
 const lettersOf = (word: string): string => word.split('').sort().join('');
 const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');
+const consonantsOf = (word: string): string => word.replace(/[aeiouy]/g, '_');
 
-function isTypoOf(typed: string, known: string, edits: number, wordLength: number): boolean {
+function isTypoOf(typed: string, known: string, edits: number, word: string): boolean {
   if (typed[0] !== known[0] || /\d/.test(typed + known)) return false;
   if (undoubled(typed) === undoubled(known) || lettersOf(typed) === lettersOf(known)) return true;
   // A "tablet" is not a mistyped table.
   if (edits > 1 || typed.startsWith(known) || known.startsWith(typed)) return false;
-  return typed.length !== known.length || wordLength >= SHORTEST_WITH_WRONG_LETTER;
+  if (typed.length !== known.length || word.length >= SHORTEST_WITH_WRONG.letter) return true;
+  const isLongEnough = word.replace(/s$/, '').length >= SHORTEST_WITH_WRONG.vowel;
+  return isLongEnough && consonantsOf(typed) === consonantsOf(known);
 }
 
+/** The catalog's terms that will do for one word, with the word's own first if it has that. */
+export type Choices = string[];
+
 export interface Spelling {
-  /** For each word, the catalog's term. Two words may share one. */
-  terms: Map<string, string>;
+  /** Two words may share theirs: "head lamp". */
+  choices: Map<string, Choices>;
   isCorrected: boolean;
 }
 
@@ -49,23 +58,37 @@ export class Vocabulary {
     }
   }
 
+  isLabel(word: string, locale: Locale): boolean {
+    return this.choicesFor(word, locale).some((term) => this.labels.has(term));
+  }
+
+  choicesFor(word: string, locale: Locale): Choices {
+    // Synonyms go by the whole word, since "plata" and "plated" have one stem.
+    const written = synonymsOf(word, locale).filter((each) =>
+      ['', 's', 'es', 'e', 'n'].some((ending) => this.stems.has(each + ending)),
+    );
+    const isForeign = locale !== 'en' && isShopWord(word, locale) && written.length > 0;
+    const own = isForeign && !this.stems.has(word) ? [] : [word, ...rootsOf(word)];
+    return [...new Set([...own, ...written].map(stemOf))].filter((term) => this.terms.has(term));
+  }
+
   /** Null if the catalog has nothing like one of the words. */
-  spell(words: string[]): Spelling | null {
-    const spelling: Spelling = { terms: new Map(), isCorrected: false };
+  spell(words: string[], locale: Locale): Spelling | null {
+    const spelling: Spelling = { choices: new Map(), isCorrected: false };
     for (const [place, word] of words.entries()) {
-      if (spelling.terms.has(word)) continue;
+      if (spelling.choices.has(word)) continue;
       const next = words[place + 1];
-      const compound = stemOf(word + (next ?? ''));
-      if (next !== undefined && this.labels.has(compound)) {
-        spelling.terms.set(word, compound).set(next, compound);
-      } else if (this.terms.has(stemOf(word))) {
-        spelling.terms.set(word, stemOf(word));
-      } else {
-        const meant = this.correct(word);
-        if (meant === undefined) return null;
-        spelling.terms.set(word, meant);
-        spelling.isCorrected = true;
+      if (next !== undefined && this.labels.has(stemOf(word + next))) {
+        const compound = this.choicesFor(word + next, locale);
+        spelling.choices.set(word, compound).set(next, compound);
+        continue;
       }
+      const known = this.choicesFor(word, locale);
+      const choices =
+        known.length > 0 ? known : [...this.correct(word, locale), ...this.apart(word)];
+      if (choices.length === 0) return null;
+      spelling.choices.set(word, choices);
+      spelling.isCorrected ||= known.length === 0;
     }
     return spelling;
   }
@@ -77,11 +100,32 @@ export class Vocabulary {
     return stem;
   }
 
-  private correct(word: string): string | undefined {
-    if (word.length < SHORTEST_TYPO) return undefined;
-    const typed = stemOf(word);
-    return [...this.labels.fuzzyGet(typed, 2)]
-      .filter(([known, [, edits]]) => isTypoOf(typed, known, edits, word.length))
-      .sort(([, [, a]], [, [, b]]) => a - b)[0]?.[0];
+  /** "Touchscreen" and "8gb" may be two words, which stand together in a product's terms. */
+  private apart(word: string): Choices {
+    const pairs = word.split('').map((_, at) => [word.slice(0, at), word.slice(at)]);
+    return pairs
+      .filter((parts) =>
+        parts.every(
+          (part) =>
+            (part.length >= SHORTEST_PART || /^\d+[a-z]+$/.test(word)) &&
+            this.terms.has(stemOf(part)),
+        ),
+      )
+      .map((parts) => parts.map(stemOf).join(' '));
   }
+
+  private correct(word: string, locale: Locale): Choices {
+    if (word.length < SHORTEST_TYPO || isShopWord(word, locale)) return [];
+    const typed = stemOf(word);
+    const [meant] = [...this.labels.fuzzyGet(typed, 2)]
+      .filter(([known, [, edits]]) => isTypoOf(typed, known, edits, word))
+      .sort(([, [, a]], [, [, b]]) => a - b);
+    return meant ? [meant[0]] : this.choicesFor(soundalikeOf(word) ?? word, 'en');
+  }
+}
+
+/** "Running" is also "run", "hiking" is "hike" and "thinnest" is "thin". */
+function rootsOf(word: string): string[] {
+  const [, root] = /^(\w{3,})(?:ing|(?<=\w{4})est)$/.exec(word) ?? [];
+  return root === undefined ? [] : [root, `${root}e`, root.replace(/(.)\1$/, '$1')];
 }
