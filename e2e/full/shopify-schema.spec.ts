@@ -10,7 +10,7 @@ import {
   validate,
 } from 'graphql';
 import { globSync } from 'tinyglobby';
-import { settle, subscribe } from '../../apps/server/test/support/merchant';
+import { installShopifyApp, settle, subscribe } from '../../apps/server/test/support/merchant';
 import { storeProduct, variant } from '../../apps/server/test/support/shopify-catalog';
 import { SHOPIFY_ENV, ShopifyStore } from '../../apps/server/test/support/shopify-store';
 import { fromRoot } from '../../scripts/support/paths';
@@ -40,6 +40,7 @@ test("every document, its variables and the stand-in's answer fit Shopify's sche
   const schema = await publishedSchema(outputDir);
   const store = await ShopifyStore.open(server);
   store.products.push(storeProduct(4, { variants: Array(11).fill(variant('9.00')) }));
+  await installShopifyApp(server, store);
   await subscribe(server, store, 'creator', 'monthly');
   await subscribe(server, store, 'studio', 'yearly');
   await settle(server);
