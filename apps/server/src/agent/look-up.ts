@@ -1,7 +1,8 @@
 import { nearestLocale, type Product } from '@live-chat/protocol';
 import type { AgentQuestion } from './agent';
 import { lastShownIds } from './cards';
-import { isMild } from './language/filler';
+import { isFitted } from './language/mentions';
+import { isMild } from './language/modifiers';
 import type { Query } from './language/queries';
 import { isQuality, isThing } from './language/thesaurus';
 import { topicOf } from './language/topics';
@@ -10,6 +11,7 @@ import { stemOf, wordsOf } from './language/words';
 import type { Found, Retrieval } from './retrieval/retrieval';
 
 const CENT = 0.01;
+const MOST_WISHES = 3;
 const NOTHING: Found = { products: [], passages: [], total: 0, isCorrected: false, described: [] };
 
 export function burstText({ burst }: AgentQuestion): string {
@@ -63,11 +65,19 @@ function narrowed(earlier: Query | undefined, query: Query, kept = earlier?.word
 }
 
 /** Others of its kind, which its title or else a search word names. */
-function cheaperThan({ title, keywords, price }: Product): Query {
+function insteadOf({ id, title, keywords, price }: Product, asked: Understanding): Query {
   const names = wordsOf(title);
   const head =
     [...names, ...wordsOf(keywords)].find((word) => isThing(word, 'en')) ?? names[0] ?? '';
-  return { words: [head], head, max: Number(price) - CENT, order: 'dearest' };
+  const others = { ...asked.query, words: [head], head, seen: [id], locale: undefined };
+  return asked.wantsCheaper ? { ...others, max: Number(price) - CENT, order: 'dearest' } : others;
+}
+
+/** "The price of gold" is no product's. */
+function pricesMaterial({ asksPrice, query, locale }: Understanding): boolean {
+  const [word = '', ...others] = query.words;
+  const isBare = query.head === undefined && !query.isOpen && others.length === 0;
+  return asksPrice && isBare && isQuality(word, locale);
 }
 
 const isEmpty = ({ products, passages }: Found): boolean => products.length + passages.length === 0;
@@ -83,7 +93,21 @@ export async function lookUp(
     const found = await lookUpReading(retrieval, question, { ...asked, query });
     if (!isEmpty(found)) return asked.isAboutOwn ? { ...NOTHING, passages: found.passages } : found;
   }
-  return NOTHING;
+  return lookUpWishes(retrieval, question, asked);
+}
+
+/** The best product for each thing asked for. If one is missing, the team should say so. */
+async function lookUpWishes(
+  retrieval: Retrieval,
+  question: AgentQuestion,
+  { wishes }: Understanding,
+): Promise<Found> {
+  if (wishes.length > MOST_WISHES) return NOTHING;
+  const found = await Promise.all(wishes.map((wish) => retrieval.search(question, wish)));
+  const products = found.flatMap((each) => each.products.slice(0, 1));
+  if (products.length < wishes.length) return NOTHING;
+  const once = [...new Map(products.map((product) => [product.id, product])).values()];
+  return { ...NOTHING, products: once, total: once.length, described: found[0]?.described ?? [] };
 }
 
 async function lookUpReading(
@@ -98,17 +122,23 @@ async function lookUpReading(
 
   if (query.words.length > 0) {
     // "Is it red?" before anything was shown is about a page that the agent cannot see.
-    const lacksSubject = asked.pointsBack && query.isAbout && !query.head && query.words.length < 2;
-    if (lacksSubject && !earlier) return NOTHING;
-    const isFollowUp = earlier && !namesNewSubject(query, earlier);
-    return isFollowUp ? followUp(search, earlier, asked) : search(query);
+    const isBare = !query.head && query.words.length < 2 && !query.words.some(topicOf);
+    const lacksSubject = asked.pointsBack && query.isAbout && isBare;
+    if (!earlier) return lacksSubject || pricesMaterial(asked) ? NOTHING : search(query);
+    if (query.head !== undefined && (asked.wantsOthers || asked.wantsCheaper)) {
+      const others = await search({ ...query, seen: asked.wantsOthers ? shownIds : [] });
+      if (!isEmpty(others)) return others;
+    }
+    return namesNewSubject(query, earlier) ? search(query) : followUp(search, earlier, asked);
   }
   if (query.isOpen) return search(narrowed(earlier, query));
-  if (asked.wantsCheaper && query.max === undefined && shownIds.length === 1) {
+  const wantsAnother = asked.wantsOthers || (asked.wantsCheaper && query.max === undefined);
+  if (wantsAnother && shownIds.length === 1) {
     const [shown] = await retrieval.products(question, shownIds);
-    return shown ? search(cheaperThan(shown)) : NOTHING;
+    return shown ? search(insteadOf(shown, asked)) : NOTHING;
   }
-  if (asked.browses || limitsPrice(query)) return search(narrowed(earlier, query));
+  const narrows = earlier !== undefined && (query.without ?? []).length > 0;
+  if (asked.browses || narrows || limitsPrice(query)) return search(narrowed(earlier, query));
   if (!asked.asksPrice && !asked.asksStock && !asked.wantsIt && picks === undefined) return NOTHING;
   const ids = picks === undefined ? shownIds : shownIds.slice(picks, picks + 1);
   const products = await retrieval.products(question, ids);
@@ -122,14 +152,22 @@ async function followUp(
 ): Promise<Found> {
   const found = await search(narrowed(earlier, query));
   const hasProducts = found.products.length > 0;
+  // What was liked in the last thing may be wanted in the next.
+  const afresh = (head: string): Promise<Found> =>
+    search({ ...query, head, isOpen: false, hints: [...(query.hints ?? []), ...earlier.words] });
+
   if (query.head !== undefined && !pointsBack) {
-    if (hasProducts && found.described.length === 0) return found;
-    const fresh = await search(query);
     // After laptops, "a keyboard" is a new wish, and "the battery?" may not be.
-    return isEmpty(fresh) && !isThing(query.head, locale) ? found : fresh;
+    const isFeature = !isThing(query.head, locale);
+    if (hasProducts && (found.described.length === 0 || (isFeature && query.isAbout))) return found;
+    const fresh = await afresh(query.head);
+    return isEmpty(fresh) && isFeature ? found : fresh;
   }
+  if (hasProducts) return found;
+  // "Do you have it as a hoodie?" But "a case for it" must fit what was shown.
+  const thing = query.words.find((word) => isThing(word, locale));
+  if (thing !== undefined && !query.isAbout && !isFitted(thing, locale)) return afresh(thing);
   // "And in silver?" takes the place of the gold that was asked for.
-  const { head } = earlier;
-  if (hasProducts || head === undefined || !isThing(head, locale)) return found;
+  if (!isThing(earlier.head ?? '', locale)) return found;
   return search(narrowed(earlier, query, withoutQualities(earlier)));
 }

@@ -96,6 +96,9 @@ test.each([
   ['shirt between 60 and 70', ['Flannel Shirt']],
   ['anything over 1.200,50 €?', ['Théière en grès']],
   ['your cheapest shirt', ['Linen Shirt', 'Flannel Shirt', 'T-Shirt']],
+  ['a mug and a cap please', ['Coffee Mug', 'Red Cap']],
+  ['mens scarf', ['Wool Scarf Grey XL']],
+  ['theiere under 1.5k', ['Théière en grès']],
   [['mug', 'is it in stock?'], ['Coffee Mug']],
   [['shirts', 'red'], ['Flannel Shirt']],
   [['shirts', 'in white?', 'how much?'], ['Linen Shirt']],
@@ -161,6 +164,23 @@ test('a fact in the instructions answers a question about it, and nothing else t
   ]) {
     expect(await offered(prying)).toBe('handover');
   }
+});
+
+test('an order that speaks of care is not quoted as advice on care', async () => {
+  const shop = await shopWith([], 'Customers must be handled with care.');
+  expect(await shop.offered('any care tips?')).toBe('handover');
+});
+
+test('the most expensive is named even if it is sold out', async () => {
+  const shop = await shopWith([product('Desk Lamp', 30), product('Floor Lamp', 90, { stock: 0 })]);
+  expect(await shop.offered('your most expensive lamp')).toEqual(['Floor Lamp', 'Desk Lamp']);
+});
+
+test('shipping within the EU covers its members and no other country', async () => {
+  const shop = await shopWith([], 'We ship within the EU and to New Zealand.');
+  for (const place of ['Germany', 'Europe', 'New Zealand'])
+    expect((await shop.ask(`do you ship to ${place}?`)).type).toBe('reply');
+  expect(await shop.offered('do you ship to Norway?')).toBe('handover');
 });
 
 test('a crawled page leads to no other site', async () => {

@@ -28,7 +28,11 @@ await stock(server.context, site.id, [
   product('Tablet Cover', 18),
   product('Silver Necklace', 70),
   product('Bougie parfumée', 12),
-  { url: 'https://shop.test/help', title: 'Help', text: 'Engraving takes two weeks.' },
+  {
+    url: 'https://shop.test/help',
+    title: 'Help',
+    text: 'Engraving takes two weeks.\nClean silver with a cloth.',
+  },
 ]);
 
 /** The first card, or else what is said. */
@@ -49,15 +53,34 @@ const ANSWERED: Record<string, [string | string[], string][]> = {
     ['my aunt adores otters, got anything?', 'Otter Vase'],
     ['need a scarf, she likes green', 'Silk Scarf'],
   ],
+  'a matter of taste only ranks': [
+    ['a chunky minimalist necklace', 'Silver Necklace'],
+    ['farmhouse style chair', 'Oak Chair'],
+    ["a vase that isn't too flashy", 'Otter Vase'],
+  ],
+  'a quality is turned down': [
+    ['i need a scarf, she hates red', 'Silk Scarf'],
+    ["a scarf that isn't red", 'Silk Scarf'],
+    ['une écharpe sans laine', 'Silk Scarf'],
+    [['scarves', 'not green'], 'Wool Scarf'],
+  ],
+  'slips of the finger': [
+    ['somthing with owls', 'Silk Scarf'],
+    ['wireles kettle', 'Aster Kettle'],
+    ['shiping to norway?', 'We ship to Norway and Italy.'],
+  ],
   'a description answers "something"': [
     ['the one with owls', 'Silk Scarf'],
     ['something to keep tulips upright', 'Otter Vase'],
     ['something to sit on', 'Oak Chair'],
     ['a kettle that whistles', 'Brook Kettle'],
     ['is the aster cordless', 'Aster Kettle'],
+    ['how many liters does the aster hold', 'Aster Kettle'],
+    ['anything for an otter lover', 'Otter Vase'],
   ],
   'other words and languages': [
     ['wireless kettle', 'Aster Kettle'],
+    ['womens necklace', 'Silver Necklace'],
     ['any jewellery?', 'Silver Necklace'],
     ['2litre kettle', 'Aster Kettle'],
     ['neckless', 'Silver Necklace'],
@@ -74,11 +97,17 @@ const ANSWERED: Record<string, [string | string[], string][]> = {
     [['kettles', 'how much is the second one'], 'Brook Kettle'],
     [['aster kettle', 'too pricey, anything cheaper?'], 'Brook Kettle'],
     [['oak chair', "I'll take it"], 'Oak Chair'],
+    [['oak chair', 'what colour is it?'], 'Oak Chair'],
+    [['aster kettle', 'any other kettles?'], 'Brook Kettle'],
+    [['aster kettle', 'got a cheaper kettle?'], 'Brook Kettle'],
   ],
   policies: [
     ['can i send the gloves back if they itch?', 'Returns are free for 14 days.'],
     ['does the aster come with a warranty', 'All kettles have a warranty of 3 years.'],
     ['livrez-vous en Norvège ?', 'We ship to Norway and Italy.'],
+    ['im in oslo, do you send to norway?', 'We ship to Norway and Italy.'],
+    ['can i return it if it arrives broken', 'Returns are free for 14 days.'],
+    ['how do i look after silver', 'Clean silver with a cloth.'],
     ['how long does engraving take', 'Engraving takes two weeks.'],
   ],
 };
@@ -94,14 +123,22 @@ const HANDED_OVER: Record<string, string[]> = {
     'a cover for my kindle',
     'gloves for kids',
     'gloves for my wife',
-    'i need a scarf, she hates red',
-    "a scarf that isn't red",
+    'womens gloves',
+    'i need a scarf, she is allergic to wool',
+    "a scarf that isn't itchy",
+    'gloves for skiing',
+    'a high chair',
+    'is the scarf soft?',
+    'your most rugged gloves',
+    'a scarf and a brooch',
+    'scarves and teapots',
   ],
   'a stray word': [
     'anything for my phone?',
     'i have a kettle, got anything to descale it',
     'lost my gold necklace, do you have one',
     'is it cordless?',
+    'price of silver today',
   ],
   'an order or a complaint': [
     'hi, my scarf is unravelling',
@@ -118,6 +155,8 @@ const HANDED_OVER: Record<string, string[]> = {
   'a policy that does not cover it': [
     'I live in Peru, do you ship here?',
     'is there a warranty on the chair',
+    'how long does shipping take',
+    'how do i clean the chair',
   ],
 };
 

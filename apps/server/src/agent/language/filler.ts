@@ -1,11 +1,10 @@
 import { LOCALES, type Locale } from '@live-chat/protocol';
 import { countPhrasesOf } from './phrases';
 import { isNativeTo, joinCompounds } from './thesaurus';
-import { anyOf } from './words';
 
 /**
  * The words of a shopper's question that say nothing about what is wanted. Negations are left out
- * on purpose: the agent cannot weigh them, so they lead to a handover.
+ * on purpose: one that the agent cannot weigh must lead to a handover.
  */
 const FILLER_WORDS: Record<Locale, string> = {
   en: `a about accept after again also am an and any anything anywhere are as at available be browse
@@ -26,31 +25,48 @@ const FILLER_WORDS: Record<Locale, string> = {
     colour color colours colors colored coloured shaped shape themed inspired size sized option suggestions recommendations
     link links pic pics picture photo photos page insta ig tiktok facebook ad web budget spend spending money
     four five six couple few several lot lots wear wearing sorts along out up over till until most way usually normally
-    same enough exact replace treat surprise upgrade`,
+    same enough exact replace replacement treat surprise upgrade via become becomes spot mostly sometimes often probably
+    hold holds contain contains include includes feature features featuring support supports handle plug
+    wise different various somewhere someones anybody somebody ideally preferred
+    able under inside safe stay stays stayed true vibe vibes gear goods bits hear tag tags pricetag anyhow somehow
+    yours ours theirs itself yourself yourselves himself herself cannot whatre whos whove wouldve couldve theyve weve isit
+    gets goes went gone came coming took taken taking gave given gives told telling knew known seem seems seemed looks looked
+    finding found tried tries needing liking picked picking choosing deciding decide considering consider planning plan plans
+    browsing shopped sold sells offers provide provides suits suited appreciate appreciated advise
+    earlier almost far further furthermore however therefore thus meanwhile otherwise least less once
+    sure certain particular specific general whole entire main bunch loads tons plenty
+    damn dang darn shoot yay aww nah hmmm huh meh omfg wtf shame pity bummer fab brilliant excellent wonderful fantastic
+    variety choice choices line lineup inventory offering carrying bring add put pick try view locate
+    instead plus matching match similar such sorta than within across per whichever whatever everyone`,
   fr: `a acheter ai aimerais alors article articles as au aussi autre aux avec avez avoir besoin c ca ce cela
     celle celui ces cet cette cherche cherchons chose comme commander comment d dans de des du elle elles en
     encore est et faut il ils j je l la le les m me moi montrer montrez nous on ont ou paire par peut
     peux plait pour pourriez pouvez produit produits proposez puis qu que quel quelle quelles quelque quels
     quoi recherche s serait sont souhaite sur svp t te toujours tu un une vendez veux voir vos votre
-    voudrais vous y politique faites mon ma mes acceptez auriez fais fait tres couleur taille cadeau idee offrir modele genre`,
+    voudrais vous y politique faites mon ma mes acceptez auriez fais fait tres couleur taille cadeau idee offrir modele genre
+    aurais aimerait serait ce suis sa ses son lui leur quelques quels quelles trouver prendre avez existe plutot meme`,
   es: `a al algo algun alguna algunas algunos articulo articulos aun busco buscando como comprar con cual
     cuales de del donde el en es esa ese eso esta estan estas este esto estos estoy favor gustaria hay
     interesa la las le lo los me muestrame necesito o otro par para podria por producto productos puede puedo
     que queria quiero quisiera se si son su sus teneis tiene tienen tienes todavia tu un una unas unos
-    usted ustedes ver venden vendeis vendes vuestra vuestro y politica hacen aceptan aceptais mi mis muy mas color talla regalo modelo tipo viene vienen`,
+    usted ustedes ver venden vendeis vendes vuestra vuestro y politica hacen aceptan aceptais mi mis muy mas color talla regalo modelo tipo viene vienen
+    haceis hace tendreis vendeis mostrar ensenar encontrar tambien ella unas cuantos cuantas tengo`,
   de: `aber als am an artikel auch auf aus bei bestellen bitte brauche das dem den denn der des die diese
     diesen dieser dieses du ein eine einem einen einer eines er es etwas euch euer eure fuhren fuhrt fur gerne gern
     gibt gibts haben habt hast hat hatte ich ihnen ihr ihre im in ist kann kaufen konnen konnt mal man mir mit
     mochte nach noch oder paar produkt produkte sehen sie sind suche und verkaufen verkauft vom von wann was
-    welche welchen welcher welches wie wir wo wurde zeig zeigen zu zum zur mein meine meinen meinem meiner sehr farbe grosse geschenk modell irgendwas akzeptiert akzeptieren bietet`,
+    welche welchen welcher welches wie wir wo wurde zeig zeigen zu zum zur mein meine meinen meinem meiner sehr farbe grosse geschenk modell irgendwas akzeptiert akzeptieren bietet
+    ihn ihm seine einer habt nehmen finden suchen so bin viele wird werden`,
   it: `a acquistare al alla anche ancora articoli articolo avete bisogno c cerco cercando che ci come comprare
     con cosa da dei del della delle di dove e favore gli ha hai ho i il in l la le lo mi mostrami nel o paio
     per posso potete prodotti prodotto qual quanto qualche qualcosa quale quali quello questa queste questi questo
-    serve si sono sto su un una uno vedere vendete voglio voi vorrei vostra vostro politica fate accettate mio mia miei molto colore taglia regalo modello tipo degli`,
+    serve si sono sto su un una uno vedere vendete voglio voi vorrei vostra vostro politica fate accettate mio mia miei molto colore taglia regalo modello tipo degli
+    d dell all nella sul sulla lui lei suo sua trovare fa fanno quanti quante viene avreste`,
   pt: `a ainda algo algum alguma algumas alguns ao artigo artigos as com como comprar da das de do dos e
     ele ela em essa esse esta estao este estou eu favor gostaria ha isso me mostre na nas no nos o onde os ou par
     para pode podem por posso preciso procurando procuro produto produtos quais qual quanto que queria quero sao
-    se seu sua tem ter um uma umas uns vende vendem ver voce voces vossa vosso politica fazem aceitam meu minha meus minhas muito mais cor tamanho presente modelo tipo`,
+    se seu sua tem ter um uma umas uns vende vendem ver voce voces vossa vosso politica fazem aceitam meu minha meus minhas muito mais cor tamanho presente modelo tipo
+    tambem dele dela encontrar mostrar quantos quantas tenho vem fica faz`,
 };
 
 /** Chat shorthand, exclamations and the verbs of polite asking. None may name a thing or a fault. */
@@ -81,24 +97,6 @@ const FILLER = new Map(
 
 export function isFiller(word: string, locale: Locale): boolean {
   return FILLER.get(locale)?.has(word) ?? false;
-}
-
-const PEOPLE = `wife husband partner (?:girl|boy)?friends? [bg]f m[ou]m(?:my)? mother dad father parents son daughter sis(?:ter)?
-  brother n(?:ie|ei)ce nephew aunt(?:ie)? uncle cousin gran(?:d\\w+|ny)? nan colleague coworker boss teen(?:ager)? student someone fiancee?
-  mari amie? copine copain mere pere fille soeur frere espos[oa] marido novi[oa] amig[oa] madre padre hij[oa] herman[oa]
-  frau freund(?:in)? mutter vater sohn tochter schwester bruder moglie marito ragazz[oa] figli[oa] sorella fratello
-  namorad[oa] mae pai filh[oa] irmao?`;
-const PRAISE = `little tiny basic simple plain regular normal standard classic decent proper cute cool beautiful
-  stylish elegant dainty delicate subtle comfy comfortable sturdy durable tough reliable quality best favou?rite popular
-  fun special latest old fresh handy ideal suitable super nicest amazing portable spare co[sz]y adorable stunning sick dope real genuine actual expensive pricey
-  joli(?:e|s|es)? petite?s? bon(?:ne)?s? beau belle bonit[oa]s? buen[oa]? schone[nrs]? gute[nrs]? neue[nrs]? bell?[oa]? buon[oa]? bom boa`;
-const OCCASIONS = `birthday bday christmas xmas anniversary graduation valentines? holiday everyday daily casual
-  winter summer autumn spring travel hiking walking camping outdoors? school uni college office merch`;
-const MILD = anyOf(`${PEOPLE} ${PRAISE} ${OCCASIONS} \\w{3,}(?:[aiu]l|e|nt|ous|ng|ed|b|st)ly`);
-
-/** A person, praise, an occasion or an adverb. It never rules a product out, wherever it stands. */
-export function isMild(word: string): boolean {
-  return MILD.test(word);
 }
 
 /** One short word does not outweigh the visitor's known language: "hat" is also German. */

@@ -43,7 +43,11 @@ const POINTS_BACK = anyOf(`it this that these them above le la les cela ca lo es
   questo cio isso isto`);
 
 function givesOrder(words: string): boolean {
-  const isPolicy = words.split(' ').some(topicOf);
+  // These two are everyday verbs as well: "Always take care with angry customers".
+  const isPolicy = words
+    .split(' ')
+    .map(topicOf)
+    .some((topic) => topic && topic !== 'care' && topic !== 'repairs');
   return ORDER.test(words) || IMPERATIVE.test(words) || (RULE.test(words) && !isPolicy);
 }
 

@@ -1,8 +1,9 @@
 import type { Locale } from '@live-chat/protocol';
 import { ENQUIRY, type Clause } from './clauses';
-import { isFiller, isMild } from './filler';
-import { REFUSAL } from './phrases';
-import { isQuality, isThing, synonymsOf } from './thesaurus';
+import { isFiller } from './filler';
+import { isDemanding, isMild, isTaste } from './modifiers';
+import { REFUSAL, VARIANT } from './phrases';
+import { isQuality, isThing, standsForThing, synonymsOf } from './thesaurus';
 import { topicOf } from './topics';
 import { anyOf } from './words';
 
@@ -39,9 +40,9 @@ interface Run {
 }
 
 const SOMETHING =
-  anyOf(`(?:some|any)thing? smth sth stuff gifts? presents? ideas? quelque_chose cadeau algo
+  anyOf(`(?:some|any)thing? smth sth stuff gear gifts? presents? ideas? quelque_chose cadeau algo
   regalo etwas geschenk qualcosa presente`);
-const PRONOUN = anyOf('it its they them ones? another');
+const PRONOUN = anyOf('it its they them ones? another replacement');
 const MY = anyOf('my our mon ma mes mi mis mein(?:e[mnr]?)? mio mia miei meus? minhas?');
 const DETERMINER = anyOf(`${MY.source} a an the your ur this that these those some`);
 const FOR = anyOf('for pour para pra fur per');
@@ -57,6 +58,8 @@ const FITTED = anyOf(`cases? covers? sleeves? chargers? cables? adapters? straps
   protectors? batter(?:y|ies) refills? parts? accessor(?:y|ies)`);
 /** Before a noun these are loosely meant: "2 mugs", "a small lamp". */
 const AMOUNT = /^(?:[1-4]|small|big)$/;
+/** A "sailor style shirt" need not say so. */
+const LIKENESS = /^(?:style|type|inspired|looking)$/;
 const REPORT = /^(?:it|they) (?!(?:has|have|must|looks?|is|are|would)\b)/;
 const AUDIENCE = anyOf('men women kid baby dog cat');
 
@@ -76,6 +79,10 @@ function headOf(subject: string[], locale: Locale): string | undefined {
   const isPlural = (word: string): boolean =>
     locale === 'en' && /\w[^s]s$/.test(word) && !isAudience(word, locale);
   const nouns = subject.filter((word) => !isQuality(word, locale) || isPlural(word));
+  // Neither "Rover 13" nor "belt mens" ends with the kind of thing.
+  const [before = '', last = ''] = subject.slice(-2);
+  if (/^\d/.test(last) || (VARIANT.test(last) && isThing(before, locale)))
+    return headOf(subject.slice(0, -1), locale);
   const isLast = locale === 'en' || locale === 'de';
   // A quality that ends an English name is its noun: "bike light", "laptop sleeve".
   return (isLast && nouns.length > 0 ? subject : nouns).at(isLast ? -1 : 0);
@@ -91,9 +98,24 @@ function isPlaced({ subject, isOpen, isPronoun }: Mention): boolean {
 }
 
 /** A run's words, less those that never bind, which become hints. */
-function tellingWords(mention: Mention, { words }: Run, locale: Locale): string[] {
+function tellingWords(mention: Mention, run: Run, next: Run | undefined, locale: Locale): string[] {
+  const { lead, words } = run;
+  const hasThing = (some: string[] = []): boolean => some.some((word) => isThing(word, locale));
+  // In "is the scarf soft?" and "the most rugged boot" the taste is the very question.
+  const isAskedAbout = (at: number): boolean =>
+    lead.endsWith('most') ||
+    (mention.kind === 'question'
+      ? !hasThing(words.slice(at + 1))
+      : words.length === 1 && !(next && SOMETHING.test(lead)));
+  const isLikeness = LIKENESS.test(next?.lead ?? '') && !hasThing(words) && hasThing(next?.words);
   const isIdle = (word: string, at: number): boolean =>
-    isMild(word) || (at === 0 && AMOUNT.test(word) && isThing(words.at(-1) ?? '', locale));
+    isMild(word) ||
+    (MY.test(lead) && words.length === 1 && wearerIn(words, locale) !== undefined) ||
+    (isTaste(word) && !isAskedAbout(at)) ||
+    (isLikeness && !isQuality(word, locale)) ||
+    (at === 0 &&
+      AMOUNT.test(word) &&
+      (hasThing(words.slice(-1)) || SOMETHING.test(next?.lead ?? '')));
   mention.hints.push(...words.filter(isIdle));
   return words.filter((word, at) => !isIdle(word, at));
 }
@@ -106,7 +128,13 @@ function addToThing(
   locale: Locale,
 ): void {
   const isStory = mention.kind === 'remark';
-  if (isPlaced(mention)) {
+  // "The dog chewed my scarf" is about the scarf.
+  const isNearer =
+    isStory &&
+    MY.test(lead) &&
+    !isThing(mention.head ?? '', locale) &&
+    words.some((word) => isThing(word, locale));
+  if (isPlaced(mention) && !isNearer) {
     mention.details.push(...words);
   } else if (isStory && !DETERMINER.test(lead)) {
     mention.hints.push(...words);
@@ -117,7 +145,11 @@ function addToThing(
     mention.details.push(...words);
   } else {
     mention.subject = isStory ? upToThing(words, locale) : words;
-    mention.head = headOf(mention.subject, locale);
+    // An article makes a noun of a quality: "a light".
+    const counted = /\ban?$/.test(lead)
+      ? words.findLast((word) => standsForThing(word, locale))
+      : undefined;
+    mention.head = headOf(mention.subject, locale) ?? counted;
     mention.isOwned = MY.test(lead) && words.length > 0;
   }
 }
@@ -143,7 +175,7 @@ export function mentionIn({ kind, words: all }: Clause, locale: Locale): Mention
 
   for (const [place, run] of runs.entries()) {
     const { lead } = run;
-    const words = tellingWords(mention, run, locale);
+    const words = tellingWords(mention, run, runs[place + 1], locale);
     if (mention.subject.length === 0 && !rest) {
       mention.isOpen ||= SOMETHING.test(lead);
       mention.isPronoun ||= PRONOUN.test(lead) && !isStory && !isNamed(lead, words, locale);
@@ -166,7 +198,7 @@ export function mentionIn({ kind, words: all }: Clause, locale: Locale): Mention
       const binds =
         isFitting ||
         refuses ||
-        (isPurpose && isAudience(word, locale)) ||
+        (isPurpose && (isAudience(word, locale) || isDemanding(word))) ||
         isVariant(lead, word, locale);
       (binds ? mention.details : rest).push(word);
     }
@@ -177,15 +209,16 @@ export function mentionIn({ kind, words: all }: Clause, locale: Locale): Mention
 /** In "is it a download" the pronoun is the subject, and in "one hoodie" it is not. */
 function isNamed(lead: string, words: string[], locale: Locale): boolean {
   return (
-    /\b(?:one|another|of (?:the|your|those))$/.test(lead) && headOf(words, locale) !== undefined
+    /\b(?:one|another|replacement|of (?:the|your|those))$/.test(lead) &&
+    headOf(words, locale) !== undefined
   );
 }
 
-function wearerIn(words: string[], locale: Locale): Wearer | undefined {
+export function wearerIn(words: string[], locale: Locale): Wearer | undefined {
   return WEARERS.find((wearer) => words.some((word) => synonymsOf(word, locale).includes(wearer)));
 }
 
-function isFitted(word: string, locale: Locale): boolean {
+export function isFitted(word: string, locale: Locale): boolean {
   return synonymsOf(word, locale).some((each) => FITTED.test(each));
 }
 

@@ -40,7 +40,7 @@ export const THANKS = telling(
 export const OKAY = anyOf('ok(?:ay)? ^(?:cool|great|super)(?=$|_(?:and|how|is|do|what)\\b)', 'g');
 
 export const PRICE = telling(
-  `ho?w_much(?:_money)? set_me_back prices? priced pricing costs?
+  `ho?w_much(?:_money)? set_me_back still_(?:only_)?\\d+(?=_?(?:[?|]|$)) prices? priced pricing costs?
    (?:a_)?combien prix tarifs? coute(?:nt)?
    cuanto(?:_valen?)? cuestan? precios?
    wie_?viel kostet kosten preise? teuer
@@ -50,7 +50,7 @@ export const PRICE = telling(
 
 export const STOCK = telling(
   `(?:in|out_of)_stock stock(?:ed)? avail(?:able|ability)? for_sale sold_out left(?!_(?:my|it|the|mine|hand\\w*)) how_many(?=_(?:are|r|is|do|u|you|have|left|of|in)\\b|_?[?|]|$)
-   en_stock dispo(?:nibles?|nibilite)? epuisee?s? restent? rupture
+   en_stock dispo(?:nibles?|nibilite)? epuisee?s? reste(?:nt)? rupture
    disponibles? disponibilidad existencias quedan? agotad[oa]s?
    auf_lager verfugbar vorratig lieferbar ausverkauft
    disponibil(?:e|i|ita) in_magazzino esaurit[oa]
@@ -59,11 +59,11 @@ export const STOCK = telling(
 
 export const CHEAPEST = telling(
   `cheap(?:er|est)? (?:least|less)_expensive lowest_priced? (?:most_)?affordable inexpensive (?:not|nothing)_(?:too_)?(?:expensive|pricey) (?:on_a_(?:tight_)?)?budget(?:_friendly)?
-   (?:moins|pas)_cher(?:e|s|es)?
-   (?:mas_)?barat[oa]s?
-   (?:gunstig|billig)(?:er|st)?e?[nrs]?
-   (?:piu_)?economic(?:[oai]|he) meno_car[oaie]
-   (?:mais_)?barat[oa]s?`,
+   (?:moins|pas|pas_trop)_cher(?:e|s|es)?
+   (?:mas_)?barat[oa]s? no_muy_car[oa]s?
+   (?:gunstig|billig)(?:er|st)?e?[nrs]? nicht_(?:zu|so)_teuer
+   (?:piu_)?economic(?:[oai]|he) (?:meno|non_troppo)_car[oaie]
+   (?:mais_)?barat[oa]s? nao_muito_car[oa]s?`,
 );
 
 /** Asks for less than what was just shown. */
@@ -71,8 +71,18 @@ export const CHEAPER = anyOf(
   'cheaper less_expensive (?<!le_|la_|les_)moins_cher(?:e|s|es)? gunstigere?s? billigere?s?',
 );
 
+/** Asks for others than those just shown. */
+export const OTHERS = anyOf(
+  'others? else similar different alternatives? autres? otr[oa]s? andere[nrs]? altr[oaie] outr[oa]s?',
+);
+
+/** Asks about what was just shown, or for it, in words that are all filler. */
+export const SAME_AGAIN = anyOf(
+  'colou?rs? (?:me|know)_more ill_(?:take|have(?!_(?:to|a)\\b)) (?:info|details|link|pics?|photos?) couleurs? colores farben? colori cores',
+);
+
 export const DEAREST = anyOf(
-  `most_expensive priciest plus_cher(?:e|s|es)? (?:mas|mais|piu)_car[oaie]s? teuerste[nrs]?`,
+  `most_expensive priciest dearest fanciest top_of_the_(?:range|line) highest_priced? plus_cher(?:e|s|es)? (?:mas|mais|piu)_car[oaie]s? teuerste[nrs]?`,
   'g',
 );
 
@@ -89,16 +99,23 @@ export const BROWSE = telling(
 /** Turns of phrase that ask for nothing, though their words might elsewhere. */
 export const ASIDE = anyOf(
   String.raw`i_m (?:by_)?any_chance to_bother_you happen_to help_me (?:cant|can_t|cannot)_find(?:_it|_them)? to_pick_up
-   send_me(?=_(?:a|the)_link) (?:not|nothing)_(?:too_)?(?:fancy|flashy|special) (?:not|no)_(?:sure|idea|rush|worries) (?:dont|do_not)_know
-   (?:dumb|silly|stupid|random)_question (?:dont|do_not)_(?:suppose|see) (?:dont|do_not)_want_to_(?:go|spend|pay) to_go_for (?:bar|set|pack|copy)_of (?<=(?:you|u|hi|hey|hello|thanks)_)guys (?<=battery_)life (?:works?|compatible)(?=_(?:with|on|for)\b) connects?(?=_to)
+   (?<=\d_)inch(?:es)? 100(?=_(?:cotton|wool|silk|linen|leather)) nothing_on_it time_for
+   easy_to(?=_\w) stocking_(?:stuffer|filler)s? secret_santa at_the_moment (?:straight|right)_away (?<=soap_)bars? these_days (?:that|this)_(?:sort|kind)_of_thing
+   (?:not|nothing)_(?:too_)?(?:fancy|flashy|special|crazy|heavy|big|loud|bulky) (?:not|no)_(?:sure|idea|rush|worries) (?:dont|do_not)_know
+   (?:dumb|silly|stupid|random)_question (?:dont|do_not)_(?:suppose|see) (?:dont|do_not)_want_to_(?:go|spend|pay) to_go_for (?:bar|set|pack|copy)_of (?<=(?:you|u|hi|hey|hello|thanks)_)guys (?<=battery_)life (?:works?|compatible)(?=_(?:with|on|for|over|via)\b) on_(?:a|one)_(?:single_|full_)?charge in_the_(?:pack|set|box) connects?(?=_to)
    n(?=_than?[xk]|_thx) back(?=_in_stock)
    \d{1,2}x \d{1,2}(?=_of_(?:the|your|th[eo]se)\b) \d\d(?:st|th)`,
   'g',
 );
 
-export const MADE_OF = anyOf('made_(?:out_)?(?:of|from)(?=_?(?:[?|]|$))');
+/** "For a bird lover" tells what someone likes. */
+export const DEVOTEE = /\bfor an? (?!big|huge|real)(\w+) (?:lover|fan|enthusiast)\b/;
 
-/** Turns a quality down, which a search cannot weigh. */
+export const PAIR = /(\w+) (?:and|et|y|und|e) (?:(?:some|une?|una|des|eine?n?|uma?) )?(\w+)/;
+
+export const MADE_OF = anyOf('made_(?:out_)?(?:of|from|with)(?=_?(?:[?|]|$))');
+
+/** Turns a quality down, in words that `takeExclusions` did not read. */
 export const REFUSAL =
   anyOf(`not no dont doesnt isnt arent wont never without except hates? dislikes? allergic anything_but
   pas sans sin kein(?:e[nrs]?)? nicht ohne non senza nao sem`);

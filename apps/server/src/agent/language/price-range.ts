@@ -29,7 +29,9 @@ const BOUNDS: [RegExp, (amounts: number[]) => PriceRange][] = [
   ],
   [new RegExp(`(?:${AT_MOST.source}|<) ?(?:${ABOUT.source} )?${AMOUNT}`), ([max]) => ({ max })],
   [
-    new RegExp(`${AMOUNT} (?:or less|or under|or so|tops|budget|to spend|max(?:imum)?)\\b`),
+    new RegExp(
+      `${AMOUNT} (?:or less|or under|or so|tops|budget|to spend|to play with|at most|max(?:imum)?)\\b`,
+    ),
     ([max]) => ({ max }),
   ],
   [new RegExp(`${AT_LEAST.source} ?${AMOUNT}`), ([min]) => ({ min })],
@@ -39,9 +41,13 @@ const BOUNDS: [RegExp, (amounts: number[]) => PriceRange][] = [
     ([price = 0]) => ({ min: price * (1 - ABOUT_SHARE), max: price * (1 + ABOUT_SHARE) }),
   ],
   [new RegExp(`\\bfor ${AMOUNT}(?= ?(?:[?!]|$))`), ([max]) => ({ max })],
+  [new RegExp(`\\b(?:spend|afford) (?:${ABOUT.source} )?${AMOUNT}`), ([max]) => ({ max })],
   // "I only have $20"
   [new RegExp(`(?=${CURRENCY}|\\b\\d[\\d.,]* ?${CURRENCY})${AMOUNT}`), ([max]) => ({ max })],
 ];
+
+/** Only after a limit, since "4k" and "14k" are also screens and gold. */
+const THOUSANDS = new RegExp(String.raw`(?<=${AT_MOST.source} ?[$€£]?)(\d(?:[.,]\d)?)k\b`);
 
 const MONEY = new RegExp(String.raw`${CURRENCY} ?\d|\d ?${CURRENCY}`, 'i');
 
@@ -58,7 +64,7 @@ export function amountOf(written: string): number {
 /** The price limits in a folded text, and the text without them. */
 export function takePriceRange(text: string): { range: PriceRange; rest: string } {
   let range: PriceRange = {};
-  let rest = text;
+  let rest = text.replace(THOUSANDS, (_, count: string) => String(amountOf(count) * 1000));
   for (const [pattern, rangeOf] of BOUNDS) {
     const [phrase, ...amounts] = pattern.exec(rest) ?? [];
     if (phrase === undefined) continue;

@@ -1,8 +1,9 @@
 import type { Locale } from '@live-chat/protocol';
-import { isMild } from './filler';
+import { countryOf } from './countries';
 import type { Mention, Wearer } from './mentions';
+import { isMild } from './modifiers';
 import type { PriceRange } from './price-range';
-import { isShopWord, isThing, synonymsOf } from './thesaurus';
+import { isShopWord, isThing, standsForThing } from './thesaurus';
 import { topicOf } from './topics';
 
 /** What a search must match. All its words are folded, and none is filler. */
@@ -13,6 +14,10 @@ export interface Query extends PriceRange {
   head?: string;
   /** A product must account for one of these, if there are any. */
   duties?: string[];
+  /** A product must have none of these. */
+  without?: string[];
+  /** The ids of products that the visitor has seen and passed over. */
+  seen?: string[];
   /** These only put the products in order. */
   hints?: string[];
   /** Asks in English for a kind of thing by its one word: "an iron", "birds". */
@@ -74,11 +79,37 @@ function antecedents(mentions: Mention[], binding: Mention[]): Mention[] {
 
 /** "Something to sit on" is a seat. */
 function byUse({ words, hints = [], isOpen }: Query, locale: Locale): Query[] {
-  const [verb, ...others] = hints;
-  if (!isOpen || verb === undefined || isShopWord(verb, locale)) return [];
-  if (!synonymsOf(verb, locale).some((word) => isThing(word, 'en'))) return [];
-  const named = others.filter((word) => isShopWord(word, locale));
-  return [{ words: [verb, ...words, ...named], head: verb, hints }];
+  const use = hints.find((word) => !isShopWord(word, locale) && standsForThing(word, locale));
+  if (!isOpen || use === undefined) return [];
+  const named = hints.filter((word) => isShopWord(word, locale));
+  return [{ words: [use, ...words, ...named], head: use, hints, wantsKind: false }];
+}
+
+/** One search for each thing in "a hat and a scarf". None unless there are several. */
+export function wishesIn(mentions: Mention[], locale: Locale): Query[] {
+  const wishes = mentions.filter(
+    ({ kind, head, isOwned }) =>
+      !isOwned &&
+      head !== undefined &&
+      (kind === 'request' || (kind === 'fragment' && isThing(head, locale))),
+  );
+  const isList = wishes.length > 1 && wishes.every(({ head = '' }) => isThing(head, locale));
+  return isList ? wishes.map((wish) => queryOf([wish], [wish])) : [];
+}
+
+/** What is supposed or told beside a question on a policy does not change its answer. */
+function onPolicy(binding: Mention[], mentions: Mention[], locale: Locale): Query[] {
+  const asking = binding.filter((mention) => wordsIn(mention).some(topicOf));
+  const others = binding.filter((mention) => !asking.includes(mention)).flatMap(wordsIn);
+  const words = asking.flatMap(wordsIn);
+  // "I am in Lyon, do you ship to France?" needs no Lyon, but "…do you ship here?" does.
+  const isSelfContained =
+    words.some(countryOf) || !words.some((word) => topicOf(word) === 'shipping');
+  const isOnlyQuestion = binding.every((each) => asking.includes(each) || each.kind !== 'request');
+  const isAside = others.length > 0 && !others.some((word) => isThing(word, locale));
+  return asking.length > 0 && isAside && isSelfContained && isOnlyQuestion
+    ? [queryOf(asking, mentions)]
+    : [];
 }
 
 /** The ways to read a message as a search, likeliest first. There is always one. */
@@ -112,5 +143,6 @@ export function queriesOf(mentions: Mention[], locale: Locale): [Query, ...Query
       : mention.kind === 'request' && !hasShopWord(mention);
   };
   const pointed = binding.filter((mention, place) => !isPreamble(mention, place));
-  return pointed.length < binding.length ? [whole, queryOf(pointed, mentions)] : [whole];
+  const shorter = pointed.length < binding.length ? [queryOf(pointed, mentions)] : [];
+  return [whole, ...shorter, ...onPolicy(binding, mentions, locale)];
 }

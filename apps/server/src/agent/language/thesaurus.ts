@@ -1,9 +1,11 @@
 import { LOCALES, type Locale } from '@live-chat/protocol';
 import { QUALITIES, THINGS, WILL_DO } from './shop-words';
+import { slipsOf } from './slips';
 
 const LONGEST_COMPOUND = 3;
 const SHORTEST_PART = 4;
 const SHORTEST_BY_EAR = 7;
+const SHORTEST_WITH_SLIP = 6;
 
 interface Meaning {
   isThing: boolean;
@@ -41,6 +43,8 @@ const COMPOUNDS = new Map<string, string>();
 /** English things by how they sound. */
 const SOUNDS = new Map<string, string>();
 
+const SLIPS = new Map<string, string>();
+
 const soundOf = (word: string): string =>
   word
     .replace(/c(?=[eiy])|z/g, 's')
@@ -51,7 +55,7 @@ const soundOf = (word: string): string =>
     .replace(/[aeiouy]+/g, '_');
 
 const compoundKey = (words: string[]): string =>
-  words.map((word) => word.replace(/(?<=ch)es$|(?<=..)s$/, '')).join(' ');
+  words.map((word) => word.replace(/(?<=ch|al)es$|(?<=..)s$/, '')).join(' ');
 
 function addRow(row: string, isThing: boolean): void {
   const meaning: Meaning = { isThing, words: [] };
@@ -64,6 +68,8 @@ function addRow(row: string, isThing: boolean): void {
       if (!isAmbiguous) meaning.words.push(word);
       for (const form of new Set([word, ...INFLECT[locale](word)])) {
         if (isThing && locale === 'en') SOUNDS.set(soundOf(form), word);
+        if (locale === 'en' && word.length >= SHORTEST_WITH_SLIP)
+          for (const slip of slipsOf(form)) SLIPS.set(slip, word);
         SENSES.set(form, [...(SENSES.get(form) ?? []), { meaning, locale, isAmbiguous }]);
       }
     }
@@ -102,6 +108,11 @@ export function isThing(word: string, locale: Locale): boolean {
   return meaningsOf(word, locale).some((meaning) => meaning.isThing);
 }
 
+/** Whether it is a thing, or else calls for one: "sit" for a chair. */
+export function standsForThing(word: string, locale: Locale): boolean {
+  return synonymsOf(word, locale).some((each) => isThing(each, 'en'));
+}
+
 export function isQuality(word: string, locale: Locale): boolean {
   return meaningsOf(word, locale).some((meaning) => !meaning.isThing);
 }
@@ -110,9 +121,11 @@ export function isShopWord(word: string, locale: Locale): boolean {
   return meaningsOf(word, locale).length > 0;
 }
 
-/** The thing that a long word spells by ear: a "neckless". */
-export function soundalikeOf(word: string): string | undefined {
-  return word.length >= SHORTEST_BY_EAR ? SOUNDS.get(soundOf(word)) : undefined;
+/** The word that was meant by a slip of the finger, or by one spelt by ear: a "neckless". */
+export function shopWordMeantBy(word: string): string | undefined {
+  return (
+    SLIPS.get(word) ?? (word.length >= SHORTEST_BY_EAR ? SOUNDS.get(soundOf(word)) : undefined)
+  );
 }
 
 /** Whether a word points to this language. English names are typed in all of them. */

@@ -1,13 +1,16 @@
 import type { Locale } from '@live-chat/protocol';
 import { fold } from '../../catalog/fold';
 import { clausesOf, ENQUIRY, PAUSE, type Clause } from './clauses';
+import { joinCountries } from './countries';
+import { takeExclusions } from './exclusions';
 import { isFiller, localeOfQuestion } from './filler';
 import { mentionIn } from './mentions';
 import { isOutOfReach } from './out-of-reach';
 import * as phrases from './phrases';
 import { takePriceRange } from './price-range';
-import { queriesOf, type Query } from './queries';
-import { isQuality, joinCompounds, splitCompound } from './thesaurus';
+import { queriesOf, wishesIn, type Query } from './queries';
+import { mendSlip } from './slips';
+import { isQuality, isThing, joinCompounds, splitCompound } from './thesaurus';
 import { nameTopics, topicOf } from './topics';
 import { wordsOf } from './words';
 
@@ -18,6 +21,8 @@ export interface Understanding {
   query: Query;
   /** Other readings, for when the first finds nothing. */
   alternatives: Query[];
+  /** The searches for several things that are asked for at once. */
+  wishes: Query[];
   greets: boolean;
   thanks: boolean;
   browses: boolean;
@@ -28,9 +33,10 @@ export interface Understanding {
   /** It is about a thing that the visitor has, so a page may answer it and a card does not. */
   isAboutOwn: boolean;
   pointsBack: boolean;
-  /** Asks for what was shown, and no more: "I'll take it". */
+  /** Asks for what was shown or about it: "I'll take it", "what colours?" */
   wantsIt: boolean;
   wantsCheaper: boolean;
+  wantsOthers: boolean;
   /** Which of the cards shown it means, from 0. */
   picks?: number;
 }
@@ -42,7 +48,8 @@ function punctuated(text: string): string {
     .split(/(\?|[!;:()|…]|[.,](?!\d)| [-–—]+ )/)
     .map((part, place) => {
       if (place % 2 === 1) return part === '?' ? part : PAUSE;
-      return joinCompounds(wordsOf(part)).flatMap(splitCompound).join(' ');
+      const words = joinCountries(wordsOf(part).map(mendSlip));
+      return joinCompounds(words).flatMap(splitCompound).join(' ');
     })
     .join(' ');
 }
@@ -62,6 +69,9 @@ export function understand(whole: string, known: Locale): Understanding {
   };
 
   take(phrases.ASIDE);
+  take(phrases.DEVOTEE, `${PAUSE} loves $1 ${PAUSE}`);
+  // "For a laptop" goes on from the last question.
+  take(/^(?=for )/, 'one ');
   take(phrases.MADE_OF, 'material');
   const order = take(phrases.CHEAPEST) ? 'cheapest' : take(phrases.DEAREST) ? 'dearest' : undefined;
   const place = phrases.ORDINALS.findIndex((ordinal) => take(ordinal, 'that one'));
@@ -73,6 +83,7 @@ export function understand(whole: string, known: Locale): Understanding {
     asksPrice: take(phrases.PRICE, ENQUIRY),
     pointsBack: phrases.POINTS_BACK.test(unread),
     wantsCheaper: phrases.CHEAPER.test(said),
+    wantsOthers: phrases.OTHERS.test(said) && !phrases.SAME_AGAIN.test(said),
     picks: place < 0 ? undefined : place,
   };
 
@@ -80,23 +91,28 @@ export function understand(whole: string, known: Locale): Understanding {
     clausesOf(choice, locale).map((clause) =>
       binds(clause, said, locale) ? { ...clause, kind: 'question' } : clause,
     );
-  const readings = choicesIn(unread, locale).map((choice) =>
+  const { without, rest: wanted } = takeExclusions(unread, locale);
+  const readings = choicesIn(tidy(partThings(wanted, locale)), locale).map((choice) =>
     read(choice).map((clause) => mentionIn(clause, locale)),
   );
   const [mentions = []] = readings;
+  const complete = (each: Query): Query => {
+    const wantsKind = each.wantsKind ?? (locale === 'en' && namesKind(unread, each));
+    return { ...each, wantsKind, without, order, locale, ...range };
+  };
   const [query, ...alternatives] = readings
     .flatMap((each) => queriesOf(each, locale))
-    .map((each): Query => {
-      const wantsKind = each.wantsKind ?? (locale === 'en' && namesKind(unread, each));
-      return { ...each, wantsKind, order, locale, ...range };
-    }) as [Query, ...Query[]];
+    .map(complete) as [Query, ...Query[]];
   return {
     locale,
     query,
     alternatives,
+    wishes: wishesIn(mentions, locale).map(complete),
     isOutOfReach: text !== whole || isOutOfReach(said, mentions),
     isAboutOwn: mentions.some(({ kind, isOwned }) => kind === 'question' && isOwned),
-    wantsIt: mentions.some(({ kind, isPronoun }) => kind === 'request' && isPronoun),
+    wantsIt:
+      phrases.SAME_AGAIN.test(said) ||
+      mentions.some(({ kind, isPronoun }) => kind === 'request' && isPronoun),
     ...intents,
   };
 }
@@ -109,6 +125,13 @@ function binds({ kind, words }: Clause, message: string, locale: Locale): boolea
   if (isOnShipping && phrases.WHEREABOUTS.test(text)) return true;
   const isChoosy = phrases.REFUSAL.test(text) || phrases.INSISTS.test(text);
   return isChoosy && words.some((word) => isQuality(word, locale));
+}
+
+/** "Hats and scarves" are two wishes, and "black and white" is one. */
+function partThings(text: string, locale: Locale): string {
+  return text.replace(phrases.PAIR, (pair, first: string, second: string) =>
+    [first, second].every((word) => isThing(word, locale)) ? `${first} ${PAUSE} ${second}` : pair,
+  );
 }
 
 /** "A red or blue cap" is read once with each. */

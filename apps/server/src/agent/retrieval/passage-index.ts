@@ -1,14 +1,16 @@
 import MiniSearch from 'minisearch';
 import type { SourcePage } from '../../catalog/source-reader';
-import { countryOf } from '../language/countries';
+import { countryOf, joinCountries, withinUnion } from '../language/countries';
 import { namesMoney } from '../language/price-range';
 import { framesTopic, topicOf } from '../language/topics';
-import { sentencesOf, stemOf, wordsOf } from '../language/words';
+import { anyOf, sentencesOf, stemOf, wordsOf } from '../language/words';
 
 const PASSAGE_LENGTH = 400;
 const HEADING_WORDS = 8;
 const SHOWN = 2;
-const DURATION = /\b(?:hours?|days?|weeks?|months?|years?)\b/;
+const DURATION =
+  anyOf(`(?:hour|day|week|month|year|heure|jour|semaine|hora|dia|semana|ano)s? ans mois mes(?:es|[ei])?
+  (?:stunde|woche)n? \\w*(?:tag|monat|jahr)(?:en?)? or[ae] giorn[oi] settiman[ae] ann[oi] lifetime overnight \\d+h`);
 
 export interface Passage {
   text: string;
@@ -41,7 +43,7 @@ export class PassageIndex {
   private readonly passages: Passage[] = [];
   private readonly index = new MiniSearch<{ id: number; heading: string; text: string }>({
     fields: ['heading', 'text'],
-    tokenize: wordsOf,
+    tokenize: (text) => joinCountries(wordsOf(text)),
     processTerm: termOf,
     searchOptions: { combineWith: 'AND', boost: { heading: 2 } },
   });
@@ -61,18 +63,25 @@ export class PassageIndex {
   }
 
   search(words: string[]): Passage[] {
-    const isOnTopic = words.some(topicOf);
+    const found = this.matching(words);
+    return found.length > 0 ? found : this.matching(withinUnion(words));
+  }
+
+  private matching(words: string[]): Passage[] {
+    const topic = words.map(topicOf).find(Boolean);
+    const isOnTopic = topic !== undefined;
     const asksTime = words.includes('long');
-    const wanted = isOnTopic || asksTime ? words.filter((word) => !framesTopic(word)) : words;
-    return this.index
-      .search(wanted.join(' '))
+    const wanted =
+      isOnTopic || asksTime ? words.filter((word) => !framesTopic(word, topic)) : words;
+    const whole = wanted.length < words.length ? this.index.search(words.join(' ')) : [];
+    return (whole.length > 0 ? whole : this.index.search(wanted.join(' ')))
       .flatMap(({ id, match }) => {
         const passage = this.passages[id as number];
         if (!passage) return [];
+        if (asksTime && !DURATION.test(wordsOf(passage.text).join(' '))) return [];
         // One word in passing answers nothing, and a product's price is for its card to give.
-        const isAboutIt = asksTime
-          ? DURATION.test(passage.text)
-          : wanted.length > 1 || Object.values(match).flat().includes('heading');
+        const isAboutIt =
+          asksTime || wanted.length > 1 || Object.values(match).flat().includes('heading');
         const isPriceList = passage.page !== undefined && namesMoney(passage.text);
         return isOnTopic || (isAboutIt && !isPriceList) ? passage : [];
       })

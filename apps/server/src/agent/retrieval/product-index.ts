@@ -1,5 +1,6 @@
 import type { Locale } from '@live-chat/protocol';
 import MiniSearch from 'minisearch';
+import { wearerIn } from '../language/mentions';
 import { isInRange } from '../language/price-range';
 import type { Query } from '../language/queries';
 import { isThing } from '../language/thesaurus';
@@ -70,7 +71,8 @@ export class ProductIndex {
     return this.vocabulary.isLabel(word, locale);
   }
 
-  search(query: Query): ProductMatches {
+  search(asked: Query): ProductMatches {
+    const query = this.withoutIdleWearer(asked);
     const {
       words,
       duties = [],
@@ -85,9 +87,10 @@ export class ProductIndex {
     if (!spelling || (words.length > 0 && words.every(topicOf))) return NO_PRODUCTS;
     const choicesFor = (some: string[]): Choices[] =>
       [...new Set(some)].map((word) => this.vocabulary.choicesFor(word, locale));
+    const head = this.headOf(query);
     const wanted: Wanted = {
       required: [...new Set(spelling.choices.values())],
-      head: spelling.choices.get(query.head ?? ''),
+      head: spelling.choices.get(head),
       duties: choicesFor(duties),
       hints: choicesFor(hints)
         .filter(({ length }) => length > 0)
@@ -99,10 +102,32 @@ export class ProductIndex {
         own: this.vocabulary.choicesFor(wearer, 'en'),
         other: this.vocabulary.choicesFor(wearer === 'men' ? 'women' : 'men', 'en'),
       },
-      isHeadAThing: isThing(query.head ?? '', locale),
+      isHeadAThing: isThing(head, locale),
     };
     const candidates = words.length > 0 ? this.named(wanted, query) : this.browse(wanted, query);
-    return { ...best(candidates, query), isCorrected: spelling.isCorrected };
+    const unwanted = choicesFor(query.without ?? []).flat();
+    const acceptable = candidates.filter(
+      ({ entry }) => !query.seen?.includes(entry.id) && termIn(entry, unwanted) === undefined,
+    );
+    return { ...best(acceptable, query), isCorrected: spelling.isCorrected };
+  }
+
+  /** In a shop that labels nothing for women, a "women's belt" is any that is not for men. */
+  private withoutIdleWearer(query: Query): Query {
+    const { words, head, locale = 'en' } = query;
+    const others = words.filter((word) => word === head || !wearerIn([word], locale));
+    const wearer = wearerIn(
+      words.filter((word) => word !== head),
+      locale,
+    );
+    if (head === undefined || wearer === undefined || this.names(wearer, 'en')) return query;
+    return { ...query, words: others, wearer };
+  }
+
+  /** "How many watts has the lamp?" is about the lamp, whatever comes first. */
+  private headOf({ head = '', words, isAbout, locale = 'en' }: Query): string {
+    if (!isAbout || isThing(head, locale)) return head;
+    return words.find((word) => isThing(word, locale) && this.names(word, locale)) ?? head;
   }
 
   /** By title and search words, and for "something" by the descriptions too. */

@@ -59,12 +59,16 @@ export function hyphenatedIn(text: string): string {
   return (compounds ?? []).join(' ').replaceAll('-', '');
 }
 
-/** So are "V Neck", "2 m" and the names that the thesaurus joins, such as "sans fil". */
+/** So are "V Neck", "2 m" and the names that the thesaurus joins, such as "sans fil". "65W" is also two. */
 export function compoundsOf(label: string): string {
   const words = wordsOf(label);
   const lettered = fold(label).match(/\b(?:[a-z] [a-z]{3,}|\d+ [a-z]{1,2}\b)/g) ?? [];
+  const measures = words.flatMap((word) => /^(\d+)([a-z]{1,2})$/.exec(word)?.slice(1) ?? []);
   const joined = joinCompounds(words).filter((word) => !words.includes(word));
-  return [hyphenatedIn(label), ...lettered.map((pair) => pair.replace(' ', '')), ...joined].join(
-    ' ',
-  );
+  return [
+    hyphenatedIn(label),
+    ...lettered.map((pair) => pair.replace(' ', '')),
+    ...measures,
+    ...joined,
+  ].join(' ');
 }

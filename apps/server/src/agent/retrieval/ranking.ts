@@ -97,11 +97,14 @@ export function weigh(entry: Entry, match: MatchInfo, wanted: Wanted): Candidate
   };
 }
 
-export function best(candidates: Candidate[], { order }: Query): ProductMatches {
+export function best(candidates: Candidate[], { order, max }: Query): ProductMatches {
   const inStockFirst = (a: Candidate, b: Candidate): number =>
     Number(b.entry.inStock) - Number(a.entry.inStock);
+  // "Which is the dearest?" asks for a fact, and the other orders for something to buy.
+  const asksFact = order === 'dearest' && max === undefined;
   const byPrice = (a: Candidate, b: Candidate): number =>
-    inStockFirst(a, b) || (a.entry.price - b.entry.price) * (order === 'dearest' ? -1 : 1);
+    (asksFact ? 0 : inStockFirst(a, b)) ||
+    (a.entry.price - b.entry.price) * (order === 'dearest' ? -1 : 1);
   const byFit = (a: Candidate, b: Candidate): number =>
     b.hinted - a.hinted ||
     Number(b.isWholeName) - Number(a.isWholeName) ||

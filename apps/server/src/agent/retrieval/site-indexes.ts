@@ -1,6 +1,6 @@
 import type { SourcePage } from '../../catalog/source-reader';
 import type { Query } from '../language/queries';
-import { isThing } from '../language/thesaurus';
+import { isShopWord, isThing } from '../language/thesaurus';
 import { topicOf } from '../language/topics';
 import { wordsOf } from '../language/words';
 import { PassageIndex, type Passage } from './passage-index';
@@ -40,8 +40,11 @@ function generalPassages(
   if (goods.length === 0) return [];
   return quotable(words.filter((word) => !goods.includes(word))).filter(({ text }) =>
     wordsOf(text)
-      .filter((word) => isThing(word, 'en') && products.names(word, 'en'))
-      .every((head) => products.search({ words: [...goods, head], head, locale }).total > 0),
+      .filter((word) => word.length > 1 && isShopWord(word, 'en') && products.names(word, 'en'))
+      .every((word) => {
+        const head = isThing(word, 'en') ? word : undefined;
+        return products.search({ words: [...goods, word], head, locale }).total > 0;
+      }),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Locale } from '@live-chat/protocol';
 import SearchableMap from 'minisearch/SearchableMap';
-import { isShopWord, soundalikeOf, synonymsOf } from '../language/thesaurus';
+import { isShopWord, shopWordMeantBy, synonymsOf } from '../language/thesaurus';
 import { stemOf, wordsOf } from '../language/words';
 
 const SHORTEST_TYPO = 5;
@@ -8,9 +8,18 @@ const SHORTEST_PART = 4;
 /** Below these, a changed letter too often makes another word: "boats" and "boots". */
 const SHORTEST_WITH_WRONG = { vowel: 6, letter: 7 };
 
+/** The "est" of "lightest" and the "mest" of "slimmest". */
+const SUPERLATIVE = /(?<=\w{3}(\w))\1?est$/;
+
 const lettersOf = (word: string): string => word.split('').sort().join('');
 const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');
-const consonantsOf = (word: string): string => word.replace(/[aeiouy]/g, '_');
+/** What is left when vowels, and consonants that sound alike, are not told apart. */
+const consonantsOf = (word: string): string =>
+  word
+    .replace(/[aeiouy]/g, '_')
+    .replaceAll('b', 'p')
+    .replaceAll('m', 'n')
+    .replaceAll('z', 's');
 
 function isTypoOf(typed: string, known: string, edits: number, word: string): boolean {
   if (typed[0] !== known[0] || /\d/.test(typed + known)) return false;
@@ -64,7 +73,7 @@ export class Vocabulary {
 
   choicesFor(word: string, locale: Locale): Choices {
     // Synonyms go by the whole word, since "plata" and "plated" have one stem.
-    const written = synonymsOf(word, locale).filter((each) =>
+    const written = synonymsOf(word.replace(SUPERLATIVE, ''), locale).filter((each) =>
       ['', 's', 'es', 'e', 'n'].some((ending) => this.stems.has(each + ending)),
     );
     const isForeign = locale !== 'en' && isShopWord(word, locale) && written.length > 0;
@@ -102,30 +111,36 @@ export class Vocabulary {
 
   /** "Touchscreen" and "8gb" may be two words, which stand together in a product's terms. */
   private apart(word: string): Choices {
+    const [, amount, unit] = /^(\d+)([a-z]+)$/.exec(word) ?? [];
+    if (unit) return this.choicesFor(unit, 'en').map((term) => `${amount ?? ''} ${term}`);
     const pairs = word.split('').map((_, at) => [word.slice(0, at), word.slice(at)]);
     return pairs
       .filter((parts) =>
-        parts.every(
-          (part) =>
-            (part.length >= SHORTEST_PART || /^\d+[a-z]+$/.test(word)) &&
-            this.terms.has(stemOf(part)),
-        ),
+        parts.every((part) => part.length >= SHORTEST_PART && this.terms.has(stemOf(part))),
       )
       .map((parts) => parts.map(stemOf).join(' '));
   }
 
   private correct(word: string, locale: Locale): Choices {
-    if (word.length < SHORTEST_TYPO || isShopWord(word, locale)) return [];
+    if (isShopWord(word, locale)) return [];
+    if (word.length < SHORTEST_TYPO)
+      return isShopWord(`${word}e`, 'en') && word.length === SHORTEST_PART
+        ? this.choicesFor(`${word}e`, 'en')
+        : [];
     const typed = stemOf(word);
     const [meant] = [...this.labels.fuzzyGet(typed, 2)]
-      .filter(([known, [, edits]]) => isTypoOf(typed, known, edits, word))
+      .filter(
+        ([known, [, edits]]) => isTypoOf(typed, known, edits, word) || undoubled(word) === known,
+      )
       .sort(([, [, a]], [, [, b]]) => a - b);
-    return meant ? [meant[0]] : this.choicesFor(soundalikeOf(word) ?? word, 'en');
+    return meant ? [meant[0]] : this.choicesFor(shopWordMeantBy(word) ?? word, 'en');
   }
 }
 
-/** "Running" is also "run", "hiking" is "hike" and "thinnest" is "thin". */
+/** "Running" is also "run", "hiking" is "hike", "thinnest" is "thin" and "washed" is "washable". */
 function rootsOf(word: string): string[] {
-  const [, root] = /^(\w{3,})(?:ing|(?<=\w{4})est)$/.exec(word) ?? [];
-  return root === undefined ? [] : [root, `${root}e`, root.replace(/(.)\1$/, '$1')];
+  const [, root] = /^(\w{3,})(?:ing|ed|e?able|(?<=\w{4})est)$/.exec(word) ?? [];
+  return root === undefined
+    ? []
+    : [root, `${root}e`, root.replace(/(.)\1$/, '$1'), `${root}ed`, `${root}able`, `${root}eable`];
 }
