@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { giveWay } from '../db/give-way';
 import type { PageRow, ProductRow, SourceRow } from '../db/tables/catalog';
 import { pageEntry, productEntry } from './entries';
 import { CATALOG_LIMITS } from './limits';
@@ -58,7 +58,7 @@ async function writeSnapshot(db: Db, place: Snapshot, items: Items): Promise<Cou
     rows: ProductRow[] | PageRow[],
   ): Promise<void> => {
     if (rows.length > 0) await db.insertInto(table).values(rows).execute();
-    await nextTurn();
+    await giveWay();
   };
   for await (const item of items) {
     if ('text' in item) {
@@ -93,6 +93,6 @@ export async function deleteSnapshots(
     const deletion = db
       .deleteFrom(table)
       .where((eb) => eb(eb.refTuple('sourceId', 'snapshot', 'position'), 'in', someRows));
-    while ((await deletion.executeTakeFirst()).numDeletedRows > 0) await nextTurn();
+    while ((await deletion.executeTakeFirst()).numDeletedRows > 0) await giveWay();
   }
 }

@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { listSources, removeSource } from '../catalog/sources';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { giveWay } from '../db/give-way';
 import { transact } from '../db/transaction';
 import type { Enqueue } from '../jobs/job-queue';
 import { announceToTeam } from '../team/announce-team';
@@ -31,8 +31,8 @@ export async function deleteSite(context: Context, siteId: string): Promise<void
 async function eraseSite(context: Context, siteId: string): Promise<void> {
   for (const source of await listSources(context.db, siteId)) await removeSource(context, source);
   do {
-    while (await deleteSomeFiles(context, siteId)) await nextTurn();
-    while (await deleteSomeVisitors(context.db, siteId)) await nextTurn();
+    while (await deleteSomeFiles(context, siteId)) await giveWay();
+    while (await deleteSomeVisitors(context.db, siteId)) await giveWay();
   } while (!(await deleteSiteRow(context, siteId)));
 }
 
