@@ -5,6 +5,7 @@ import { useTeamClient } from '../../../hooks/useTeamClient';
 import { useStrings } from '../../../i18n';
 import { makeStyles } from '../../../theme';
 import { buildRows } from './build-rows';
+import { Cell } from './Cell';
 import { HistoryEdge } from './HistoryEdge';
 import { JumpButton } from './JumpButton';
 import { lowestOnScreen } from './lowest-on-screen';
@@ -115,6 +116,7 @@ export const MessageList = memo(function MessageList({
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
+        CellRendererComponent={Cell}
         ListHeaderComponent={edge}
         ListFooterComponent={
           <ThreadTail
