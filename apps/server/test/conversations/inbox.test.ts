@@ -2,7 +2,7 @@ import { inboxOrder, INBOX_FILTERS, isInView } from '@live-chat/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { connectMember, connectVisitor } from '../support/chat-clients';
 import { ScriptedAgent } from '../support/scripted-agent';
-import { addTeammate, openShop } from '../support/shop';
+import { addTeammate, allOnline, openShop } from '../support/shop';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer({ agent: new ScriptedAgent() });
@@ -15,8 +15,13 @@ async function allPages(member, query: string, cursor?: string) {
   return nextCursor ? [...items, ...(await allPages(member, query, nextCursor))] : items;
 }
 
-const openMany = (site, count: number) =>
-  Promise.all(Array.from({ length: count }, () => connectVisitor(server, site)));
+async function openMany(site, count: number) {
+  const visitors = await Promise.all(
+    Array.from({ length: count }, () => connectVisitor(server, site)),
+  );
+  await allOnline(server, site);
+  return visitors;
+}
 
 test('every filter pages in order, counts truly and equals what the events said', async () => {
   const { user, site } = await openShop(server, { hasAgent: true });

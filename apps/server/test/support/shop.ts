@@ -1,4 +1,5 @@
 import type { Message, Site } from '@live-chat/protocol';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { TestUser } from './api-client';
 import { connectMember, connectVisitor, type MemberPeer, type VisitorPeer } from './chat-clients';
 import type { TestServer } from './test-server';
@@ -16,12 +17,20 @@ export async function openShop(server: TestServer, { hasAgent = false } = {}): P
   await server.setPlan(user, 'studio');
   const site = await server.createSite(user);
   await server.setAgent(site.id, hasAgent);
-  return {
-    user,
-    site,
-    owner: await connectMember(server, user),
-    visitor: await connectVisitor(server, site),
-  };
+  const owner = await connectMember(server, user);
+  const visitor = await connectVisitor(server, site);
+  await allOnline(server, site);
+  return { user, site, owner, visitor };
+}
+
+/** Arrivals are recorded a moment late, which would change a conversation under a test's eyes. */
+export async function allOnline({ context }: TestServer, site: Site): Promise<void> {
+  const unrecorded = context.db
+    .selectFrom('visitors')
+    .select('id')
+    .where('siteId', '=', site.id)
+    .where('nodeIds', 'is', null);
+  while (await unrecorded.executeTakeFirst()) await sleep(10);
 }
 
 export async function addTeammate(
