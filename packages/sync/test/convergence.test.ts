@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { messageAmendment } from '../../../apps/server/src/conversations/amend';
-import { connectMember, type MemberPeer } from '../../../apps/server/test/support/chat-clients';
+import { connectMember } from '../../../apps/server/test/support/chat-clients';
 import { addTeammate, openShop } from '../../../apps/server/test/support/shop';
 import { startTestServer, type TestServer } from '../../../apps/server/test/support/test-server';
 import { TeamClient } from '../src';
@@ -36,13 +36,10 @@ const steps = fc.array(
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interval: 150 });
 
 let server: TestServer;
-/** A bystander whose round trips keep the steps in time with the server. */
-let pacer: MemberPeer;
 
 beforeAll(async () => {
   const answer = async () => sleep(15, { type: 'reply', text: 'agent' });
   server = await startTestServer({ agent: { answer }, agentTiming: { gatherMs: 10 } });
-  pacer = await connectMember(server, await server.signIn());
 });
 afterAll(() => server.close());
 
@@ -141,6 +138,8 @@ const convergence = fc.asyncProperty(faults, steps, async (script, plan) => {
   const weather = new Weather();
   const devices = await launchDevices(weather);
   weather.turnTo(script);
+  // A bystander whose round trips keep the steps in time with the server.
+  const pacer = await connectMember(server, await server.signIn());
   try {
     for (const { who, does, thenWaitRoundTrips } of plan) {
       await perform(devices[who], does);
@@ -150,6 +149,7 @@ const convergence = fc.asyncProperty(faults, steps, async (script, plan) => {
     await eventually(() => expectToEqualDatabase(devices));
     expectAgentNeverToInterrupt(devices[1]);
   } finally {
+    pacer.socket.close();
     for (const { client } of devices) client.stop();
   }
 });
