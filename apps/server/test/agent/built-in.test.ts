@@ -1,26 +1,17 @@
 import { LOCALES } from '@live-chat/protocol';
 import { afterAll, describe, expect, test } from 'vitest';
-import { BuiltInAgent } from '../../src/agent/built-in-agent';
-import { Retrieval } from '../../src/agent/retrieval/retrieval';
 import { AGENT_STRINGS } from '../../src/agent/strings';
 import { asksForPerson } from '../../src/conversations/asks-for-person';
 import { DAY_MS, isoAfter } from '../../src/time';
-import { converse, product, stock } from '../support/stocked-shop';
-import { startTestServer } from '../support/test-server';
+import { startBuiltInShops } from '../support/built-in-shops';
+import { product, stock } from '../support/stocked-shop';
 
-const server = await startTestServer();
-const retrieval = new Retrieval(server.context);
-const agent = new BuiltInAgent(retrieval);
-afterAll(async () => {
-  await retrieval.close();
-  await server.close();
-});
+const shops = await startBuiltInShops();
+const { server } = shops;
+afterAll(() => shops.close());
 
 async function shopWith(items, agentInstructions = '', kind?: 'website') {
-  const site = { ...(await server.createSite(await server.signIn())), agentInstructions };
-  await stock(server.context, site.id, items, kind);
-  const ask = (lines: string | string[], language?: string) =>
-    converse((question) => agent.answer(question), site, lines, language);
+  const { site, ask } = await shops.open(items, agentInstructions, kind);
   const offered = async (lines: string | string[]) => {
     const answer = await ask(lines);
     return answer.type === 'reply' ? answer.cards?.flatMap((card) => card.title ?? []) : 'handover';

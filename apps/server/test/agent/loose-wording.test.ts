@@ -1,23 +1,13 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { BuiltInAgent } from '../../src/agent/built-in-agent';
-import { Retrieval } from '../../src/agent/retrieval/retrieval';
-import { converse, product, stock } from '../support/stocked-shop';
-import { startTestServer } from '../support/test-server';
+import { startBuiltInShops } from '../support/built-in-shops';
+import { product } from '../support/stocked-shop';
 
-const server = await startTestServer();
-const retrieval = new Retrieval(server.context);
-const agent = new BuiltInAgent(retrieval);
-afterAll(async () => {
-  await retrieval.close();
-  await server.close();
-});
+const shops = await startBuiltInShops();
+afterAll(() => shops.close());
 
-const site = {
-  ...(await server.createSite(await server.signIn())),
-  agentInstructions:
-    'We ship to Norway and Italy. Returns are free for 14 days. All kettles have a warranty of 3 years.',
-};
-await stock(server.context, site.id, [
+const INSTRUCTIONS =
+  'We ship to Norway and Italy. Returns are free for 14 days. All kettles have a warranty of 3 years.';
+const CATALOG = [
   product('Aster Kettle', 60, { keywords: 'Steel', description: 'Cordless. Holds 2 litres.' }),
   product('Brook Kettle', 35, { keywords: 'White', description: 'Whistles on a stove.' }),
   product('Wool Scarf', 30, { keywords: 'Red' }),
@@ -33,11 +23,12 @@ await stock(server.context, site.id, [
     title: 'Help',
     text: 'Engraving takes two weeks.\nClean silver with a cloth.',
   },
-]);
+];
+const { ask } = await shops.open(CATALOG, INSTRUCTIONS);
 
 /** The first card, or else what is said. */
 async function answerTo(lines: string | string[]) {
-  const answer = await converse((question) => agent.answer(question), site, lines);
+  const answer = await ask(lines);
   return answer.type === 'reply' ? (answer.cards?.[0]?.title ?? answer.text) : 'handover';
 }
 
