@@ -68,9 +68,7 @@ export const MessageList = memo(function MessageList({
   const restoreReadingOrder = useReadingOrder(list);
 
   // FlashList first draws only from the opening row down, and the rows above it at its next render.
-  // A short thread never scrolls, so this state has to bring that render about. Another array of
-  // the same rows has them drawn in that very render, and not the one after.
-  const firstRows = useMemo(() => [...rows], [rows]);
+  // A short thread never scrolls, so this state has to bring that render about.
   const [laidOutAt, setLaidOutAt] = useState<'end' | 'elsewhere'>();
   const onLayoutCommitted = (): void => {
     restoreReadingOrder();
@@ -112,7 +110,8 @@ export const MessageList = memo(function MessageList({
         aria-label={t('conversation.messages')}
         aria-live={leftAtSeq === null ? 'polite' : 'off'}
         tabIndex={0}
-        data={laidOutAt ? rows : firstRows}
+        // A change of array has the rows drawn in the render that follows layout, not the one after.
+        data={laidOutAt ? rows : [...rows]}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
